@@ -27,3 +27,6 @@ export interface SupplyItem {
 
 /** The fields of a `SupplyItem` that do not come from the database or the clock. */
 export type SupplyFields = Omit<SupplyItem, 'id' | 'updatedAt'>;
+
+/** The fields that the user enters in the supply editor. */
+export type SupplyInput = Omit<SupplyFields, 'fromPack' | 'catalogKey' | 'hasCustomTarget'>;
