@@ -58,3 +58,39 @@ export interface BagTemplate {
   description: string;
   items: { name: string; qty: number }[];
 }
+
+export interface SourcePreset {
+  name: string;
+  capacityWh: number;
+}
+
+export interface LoadPreset {
+  name: string;
+  /** Running watts, without start-up surge. */
+  watts: number;
+  hoursPerDay: number;
+  /** True when the editor must tell the user to check the device's label. */
+  isMedical: boolean;
+}
+
+export type Appliance = 'fridge' | 'freezer';
+
+export type FoodAdvice = 'keep' | 'discard' | 'depends';
+
+/** `name` is unique per `appliance`; the same name can occur under both appliances. */
+export interface FoodGuidance {
+  name: string;
+  aliases: string[];
+  appliance: Appliance;
+  /** Applies under the appliance's entry in `FOOD_GUIDANCE_CONDITIONS`. */
+  advice: FoodAdvice;
+  detail: string;
+}
+
+export interface SafetyNote {
+  key: string;
+  title: string;
+  body: string;
+  /** The name of the organization whose advice `body` summarizes. */
+  source: string;
+}
