@@ -12,6 +12,7 @@ export interface FakeAuthentication extends AuthenticationService {
   setDeviceLock(hasDeviceLock: boolean): void;
   /** Applies to one prompt; later prompts succeed. `pending` holds it until `resolvePrompt`. */
   setNextResult(result: AuthenticationResult | 'pending'): void;
+  getNextResult(): AuthenticationResult | 'pending';
   resolvePrompt(result: AuthenticationResult): void;
 }
 
@@ -39,6 +40,7 @@ export function createFakeAuthentication(): FakeAuthentication {
     setNextResult(result) {
       nextResult = result;
     },
+    getNextResult: () => nextResult,
     resolvePrompt(result) {
       if (!resolvePendingPrompt) {
         throw new Error(`resolvePrompt('${result}') was called with no pending prompt`);

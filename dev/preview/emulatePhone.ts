@@ -1,0 +1,20 @@
+import { BackHandler, TextInput } from 'react-native';
+
+import { emulateFontScale } from './emulateFontScale';
+
+/** Closes the gaps between react-native-web and a phone. Call it before the first render. */
+export function emulatePhone(fontScale: number): void {
+  if (!(fontScale > 0)) throw new Error(`Invalid fontScale ${fontScale}; expected a number > 0`);
+
+  // preview.css sets the safe-area insets and hides scrollbars and focus outlines.
+  document.documentElement.classList.add('phone');
+
+  // BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has only the old name.
+  const inputState: Partial<Record<keyof typeof TextInput.State, unknown>> = TextInput.State;
+  inputState.currentlyFocusedInput ??= inputState.currentlyFocusedField;
+
+  // As on iOS, there is no Back button. react-native-web would log an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+  if (fontScale !== 1) emulateFontScale(fontScale);
+}
