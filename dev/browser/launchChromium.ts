@@ -26,7 +26,8 @@ function findChromiumPath(): string {
     return configuredPath;
   }
 
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.resolve(directory, name)))
     .find((candidate) => existsSync(candidate));
