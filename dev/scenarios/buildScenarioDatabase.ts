@@ -1,6 +1,6 @@
 import type { SqlJsStatic } from 'sql.js';
 
-import { createDatabase } from '@/database/createDatabase';
+import { createDatabase } from '@/database/database';
 import { replaceSnapshot } from '@/database/snapshot';
 import type { Snapshot } from '@/types/snapshot';
 
