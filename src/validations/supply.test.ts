@@ -37,6 +37,10 @@ it('converts blank optional fields to their defaults', () => {
   });
 });
 
+it('replaces no-break spaces in the name', () => {
+  expect(schema.parse(buildFormValues({ name: 'Apple\u00a0juice' })).name).toBe('Apple juice');
+});
+
 it('keeps both factors for food', () => {
   const input = schema.parse(buildFormValues({ litersPerUnit: '1', kcalPerUnit: '450' }));
 

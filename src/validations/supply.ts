@@ -80,6 +80,11 @@ function applyVolumeUnit(input: SupplyInput): SupplyInput {
   return { ...input, litersPerUnit: getLitersFromUnit(input) ?? input.litersPerUnit };
 }
 
+/** Pasted text often has them, and they would separate two names that look identical. */
+function replaceNoBreakSpaces(text: string): string {
+  return text.replace(/[\u00a0\u202f]/g, ' ');
+}
+
 function convertBlankToNull(text: string): string | null {
   return isBlank(text) ? null : text;
 }
@@ -94,7 +99,7 @@ export function createSupplyFormSchema(
     decimalSeparator,
   );
   const fieldsSchema = z.object({
-    name: nameSchema,
+    name: nameSchema.transform(replaceNoBreakSpaces),
     category: categorySchema,
     quantity: createNumberField(languageTag, amountSchema, decimalSeparator),
     unit: shortTextSchema.transform((unit) => normalizeUnit(unit) || DEFAULT_UNIT),
@@ -103,7 +108,7 @@ export function createSupplyFormSchema(
     expiresOn: createExpiryField(languageTag, dateOrder),
     targetQty: optionalAmountField,
     dailyUse: createOptionalNumberField(languageTag, positiveAmountSchema, decimalSeparator),
-    storageLocation: shortTextSchema.transform(convertBlankToNull),
+    storageLocation: shortTextSchema.transform(replaceNoBreakSpaces).transform(convertBlankToNull),
     note: freeTextSchema.transform(convertBlankToNull),
   });
   return formValuesSchema
