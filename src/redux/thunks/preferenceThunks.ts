@@ -1,0 +1,10 @@
+import type { Preferences } from '@/types/preferences';
+
+import { commitChanges } from '../commitChanges';
+import type { AsyncThunk } from '../store';
+
+export function updatePreferences(changes: Partial<Omit<Preferences, 'id'>>): AsyncThunk {
+  return commitChanges((unit) =>
+    unit.saveSingleton('preferences', { ...unit.records.preferences, ...changes }),
+  );
+}
