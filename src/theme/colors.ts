@@ -92,6 +92,8 @@ export const fixedColors = {
   water: '#8FD0FF',
   amber: '#FFD38A',
   onAmber: '#1A2B3C',
+  illustrationBlue: '#4A90D9',
+  illustrationAmber: '#F2B254',
   night: '#102236',
   nightLight: '#5A0A00',
   onNightLight: '#F0907E',

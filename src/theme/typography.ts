@@ -16,6 +16,7 @@ export type TextVariant =
   | 'bodyStrong'
   | 'caption'
   | 'label'
+  | 'badge'
   | 'button'
   | 'tab';
 
@@ -40,6 +41,7 @@ export const standardTextStyles: TextStyles = {
     letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
+  badge: { fontFamily: bold, fontSize: 11, lineHeight: 16 },
   tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
 };
 
@@ -51,6 +53,7 @@ export const outageTextStyles: TextStyles = {
   bodyStrong: { fontFamily: medium, fontSize: 19, lineHeight: 26 },
   caption: { fontFamily: regular, fontSize: 17, lineHeight: 23 },
   label: { fontFamily: medium, fontSize: 17, lineHeight: 23 },
+  badge: { fontFamily: bold, fontSize: 17, lineHeight: 23 },
   button: { ...standardTextStyles.button, fontSize: 17, lineHeight: 22 },
 };
 

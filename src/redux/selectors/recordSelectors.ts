@@ -4,7 +4,7 @@ import { getRegion } from '@/content/regions';
 import { createFormatter } from '@/domain/formatter';
 import type { Region } from '@/types/content';
 import type { Household } from '@/types/household';
-import type { Preferences } from '@/types/preferences';
+import type { Preferences, UnitSystem } from '@/types/preferences';
 import type { CalendarDate } from '@/types/primitives';
 
 import type { StoreState } from '../store';
@@ -32,7 +32,10 @@ export const selectToday = (state: StoreState): CalendarDate => state.environmen
 
 export const selectLanguageTag = (state: StoreState): string => state.environment.languageTag;
 
+export const selectUnitSystem = (state: StoreState): UnitSystem =>
+  selectPreferences(state).unitSystem;
+
 export const selectFormatter = createSelector(
-  [selectLanguageTag, (state: StoreState) => selectPreferences(state).unitSystem],
+  [selectLanguageTag, selectUnitSystem],
   createFormatter,
 );

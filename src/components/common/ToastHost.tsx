@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import type { ToastAction } from '@/services/toasts';
+import { darkTokens, fixedColors, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@/theme';
+
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+
+/** Clears the tab bar and a pinned button. */
+const BOTTOM_CLEARANCE = 84;
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ type, text1 = '', props: { action }, hide }: ToastParams): ReactElement {
+  const isError = type === 'error';
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1]);
+
+  return (
+    <View style={styles.card}>
+      <Icon
+        name={isError ? 'info' : 'checkCircle'}
+        color={isError ? fixedColors.amber : darkTokens.colors.tints.green.foreground}
+      />
+      <Typography color={fixedColors.white} maxFontSizeMultiplier={1.5} style={styles.message}>
+        {text1}
+      </Typography>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Typography variant="button" color={fixedColors.water}>
+            {action.label}
+          </Typography>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where screen readers would still find it.
+const renderToast = (params: ToastParams): ReactElement | null =>
+  params.isVisible ? <ToastCard {...params} /> : null;
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadows.floating,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: darkTokens.colors.track,
+    backgroundColor: fixedColors.night,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

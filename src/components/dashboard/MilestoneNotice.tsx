@@ -1,0 +1,3 @@
+export function MilestoneNotice(): null {
+  return null;
+}

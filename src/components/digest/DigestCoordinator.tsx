@@ -1,0 +1,3 @@
+export function DigestCoordinator(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OutageButton(): null {
+  return null;
+}

@@ -1,0 +1,62 @@
+import type { BagItem } from '@/types/bags';
+import type { Snapshot } from '@/types/snapshot';
+
+import { TARGET_DAYS } from './needs';
+import { POWER_GOAL_HOURS } from './power';
+import { roundTo } from './rounding';
+
+export interface ReadinessInputs {
+  overallDays: number;
+  packedShare: number;
+  powerHours: number | null;
+  infoCompleteness: number;
+}
+
+export const MAX_READINESS_POINTS = { supplies: 40, bags: 30, power: 15, info: 15 } as const;
+
+export type ReadinessPoints = Record<keyof typeof MAX_READINESS_POINTS, number>;
+
+/** Which of the four parts of the Info Hub exist. */
+export interface InfoStatus {
+  hasContact: boolean;
+  hasMedicalCard: boolean;
+  hasRoute: boolean;
+  hasPlan: boolean;
+}
+
+/** The share of rows that are packed, whatever their quantities. 0 without rows. */
+export function calculatePackedShare(bagItems: readonly BagItem[]): number {
+  if (bagItems.length === 0) return 0;
+  return bagItems.filter((item) => item.packed).length / bagItems.length;
+}
+
+export function getInfoStatus(
+  records: Pick<Snapshot, 'contacts' | 'medicalCards' | 'routes' | 'plan'>,
+): InfoStatus {
+  return {
+    hasContact: records.contacts.length > 0,
+    hasMedicalCard: records.medicalCards.length > 0,
+    hasRoute: records.routes.length > 0,
+    hasPlan: Boolean(records.plan?.body.trim()),
+  };
+}
+
+export function calculateInfoCompleteness(status: InfoStatus): number {
+  const parts = Object.values(status);
+  return parts.filter(Boolean).length / parts.length;
+}
+
+/** The unrounded points of each part. */
+export function calculateReadinessPoints(inputs: ReadinessInputs): ReadinessPoints {
+  return {
+    supplies: MAX_READINESS_POINTS.supplies * Math.min(inputs.overallDays / TARGET_DAYS, 1),
+    bags: MAX_READINESS_POINTS.bags * inputs.packedShare,
+    power: MAX_READINESS_POINTS.power * Math.min((inputs.powerHours ?? 0) / POWER_GOAL_HOURS, 1),
+    info: MAX_READINESS_POINTS.info * inputs.infoCompleteness,
+  };
+}
+
+export function calculateReadinessScore(inputs: ReadinessInputs): number {
+  const { supplies, bags, power, info } = calculateReadinessPoints(inputs);
+  return roundTo(supplies + bags + power + info);
+}

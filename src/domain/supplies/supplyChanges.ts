@@ -1,0 +1,161 @@
+import type { HouseholdMembers } from '@/types/household';
+import type { CalendarDate } from '@/types/primitives';
+import type { SupplyFields, SupplyItem } from '@/types/supplies';
+
+import { MAX_NUMBER } from '../limits';
+import { roundTo } from '../rounding';
+import { findLine, getLineKey, groupIntoLines, pickLineFields, type LineFields } from './lines';
+import { calculateStoredTarget } from './targets';
+
+/** A batch to write: inserted when `id` is absent, updated otherwise. */
+export type BatchDraft = SupplyFields & { id?: number };
+
+export interface SupplyChanges {
+  savedBatches: BatchDraft[];
+  deletedIds: number[];
+}
+
+/** Adds decimal quantities without accumulating floating-point error. */
+export function addQuantities(first: number, second: number): number {
+  return roundTo(first + second, 6);
+}
+
+/** The fields of `line` after `addition` joins it. Only a stated target or daily use replaces. */
+function mergeLineFields(line: LineFields, addition: LineFields): LineFields {
+  const hasNewTarget =
+    addition.targetQty !== null && addition.targetQty !== line.targetQty && !addition.fromPack;
+  return {
+    ...pickLineFields(line),
+    targetQty: hasNewTarget ? addition.targetQty : line.targetQty,
+    hasCustomTarget: hasNewTarget || line.hasCustomTarget,
+    dailyUse: addition.dailyUse ?? line.dailyUse,
+    catalogKey: line.catalogKey ?? addition.catalogKey,
+  };
+}
+
+function hasLineFields(batch: SupplyFields, lineFields: LineFields): boolean {
+  return Object.entries(lineFields).every(
+    ([key, value]) => batch[key as keyof LineFields] === value,
+  );
+}
+
+/** `addition` written into the stored `batch`, or null when it needs a batch of its own. */
+function mergeIntoBatch(batch: BatchDraft, addition: SupplyFields): BatchDraft | null {
+  if (batch.quantity === 0 && batch.note === null) {
+    return {
+      ...addition,
+      id: batch.id,
+      storageLocation: addition.storageLocation ?? batch.storageLocation,
+    };
+  }
+  const quantity = addQuantities(batch.quantity, addition.quantity);
+  const isSameBatch =
+    batch.expiresOn === addition.expiresOn &&
+    batch.storageLocation === addition.storageLocation &&
+    (addition.note === null || addition.note === batch.note);
+  return isSameBatch && quantity <= MAX_NUMBER ? { ...batch, quantity } : null;
+}
+
+function planLineAdditions(
+  storedBatches: readonly SupplyItem[],
+  additions: [SupplyFields, ...SupplyFields[]],
+): BatchDraft[] {
+  const lineFields = additions.reduce<LineFields>(
+    mergeLineFields,
+    storedBatches[0] ?? additions[0],
+  );
+  const updatedBatches: BatchDraft[] = [...storedBatches];
+  const newBatches: BatchDraft[] = [];
+
+  for (const addition of additions) {
+    const index = updatedBatches.findIndex((batch) => mergeIntoBatch(batch, addition) !== null);
+    const batch = updatedBatches[index];
+    if (batch) updatedBatches[index] = mergeIntoBatch(batch, addition) ?? batch;
+    else newBatches.push(addition);
+  }
+
+  const changedBatches = updatedBatches.filter(
+    (batch, index) => batch !== storedBatches[index] || !hasLineFields(batch, lineFields),
+  );
+  return [...changedBatches, ...newBatches].map((batch) => ({ ...batch, ...lineFields }));
+}
+
+/**
+ * Adds each of `additions` to its line. It fills an empty stored batch, or joins one with the
+ * same expiry and location; otherwise it becomes a new batch.
+ */
+export function planAdditions(
+  supplies: readonly SupplyItem[],
+  additions: readonly SupplyFields[],
+): SupplyChanges {
+  const additionsByKey = new Map<string, [SupplyFields, ...SupplyFields[]]>();
+  for (const addition of additions) {
+    const key = getLineKey(addition);
+    const lineAdditions = additionsByKey.get(key);
+    if (lineAdditions) lineAdditions.push(addition);
+    else additionsByKey.set(key, [addition]);
+  }
+
+  const names = new Set(additions.map(({ name }) => name.toLowerCase()));
+  const lines = groupIntoLines(supplies.filter(({ name }) => names.has(name.toLowerCase())));
+  const savedBatches = [...additionsByKey].flatMap(([key, lineAdditions]) =>
+    planLineAdditions(lines.get(key)?.batches ?? [], lineAdditions),
+  );
+  return { savedBatches, deletedIds: [] };
+}
+
+/**
+ * Saves `edited` in place of `original`. Its line fields apply to the whole line, and also to the
+ * line that it joins when its name, unit or factors now equal that line's.
+ */
+export function planEdit(
+  household: HouseholdMembers,
+  supplies: readonly SupplyItem[],
+  original: SupplyItem,
+  edited: SupplyFields,
+): SupplyChanges {
+  const joinedLine =
+    getLineKey(edited) === getLineKey(original) ? undefined : findLine(supplies, edited);
+  const mergedFields = joinedLine
+    ? mergeLineFields(joinedLine.head, edited)
+    : pickLineFields(edited);
+  const lineFields = { ...mergedFields, targetQty: calculateStoredTarget(mergedFields, household) };
+
+  const otherBatches = [
+    ...(findLine(supplies, original)?.batches ?? []),
+    ...(joinedLine?.batches ?? []),
+  ].filter((batch) => batch.id !== original.id && !hasLineFields(batch, lineFields));
+  const savedBatches = [{ ...edited, id: original.id }, ...otherBatches].map((batch) => ({
+    ...batch,
+    ...lineFields,
+  }));
+  return { savedBatches, deletedIds: [] };
+}
+
+/**
+ * Deletes the batches for which `isCleared` is true. A line that would lose its last batch keeps one at quantity 0
+ * when it has a target or a daily use.
+ */
+export function planClearing(
+  supplies: readonly SupplyItem[],
+  isCleared: (batch: SupplyItem) => boolean,
+): SupplyChanges {
+  const changes: SupplyChanges = { savedBatches: [], deletedIds: [] };
+  for (const { head, batches } of groupIntoLines(supplies).values()) {
+    const clearedBatches = batches.filter(isCleared);
+    const shouldKeepLine =
+      clearedBatches.length === batches.length &&
+      (head.targetQty !== null || head.dailyUse !== null);
+    if (shouldKeepLine) changes.savedBatches.push({ ...head, quantity: 0, expiresOn: null });
+    changes.deletedIds.push(...clearedBatches.slice(shouldKeepLine ? 1 : 0).map(({ id }) => id));
+  }
+  return changes;
+}
+
+/** Gives each batch in `batches` a new expiry, as when it is swapped for fresh stock. */
+export function planReplacement(
+  batches: readonly SupplyItem[],
+  expiresOn: CalendarDate | null,
+): SupplyChanges {
+  return { savedBatches: batches.map((batch) => ({ ...batch, expiresOn })), deletedIds: [] };
+}

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { calculatePowerHours } from '@/domain/power';
+import {
+  calculateInfoCompleteness,
+  calculatePackedShare,
+  calculateReadinessScore,
+  getInfoStatus,
+  type ReadinessInputs,
+} from '@/domain/readiness';
+import type { Snapshot } from '@/types/snapshot';
+
+import type { StoreState } from '../store';
+import { selectRunway } from './supplySelectors';
+
+const selectRecords = (state: StoreState): Snapshot => state.records;
+
+export const selectPowerHours = ({ records }: StoreState): number | null =>
+  calculatePowerHours(records.powerSources, records.powerLoads);
+
+export const selectInfoStatus = createSelector([selectRecords], getInfoStatus);
+
+export const selectReadinessInputs = createSelector(
+  [selectRunway, (state: StoreState) => state.records.bagItems, selectPowerHours, selectInfoStatus],
+  ({ overallDays }, bagItems, powerHours, infoStatus): ReadinessInputs => ({
+    overallDays,
+    packedShare: calculatePackedShare(bagItems),
+    powerHours,
+    infoCompleteness: calculateInfoCompleteness(infoStatus),
+  }),
+);
+
+export const selectReadinessScore = createSelector(
+  [selectReadinessInputs],
+  calculateReadinessScore,
+);
