@@ -1,4 +1,5 @@
 import { BackHandler, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { emulateFontScale } from './emulateFontScale';
 
@@ -15,6 +16,9 @@ export function emulatePhone(fontScale: number): void {
 
   // As on iOS, there is no Back button. react-native-web would log an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+  // A phone detaches inactive screens. By default a browser keeps their controls focusable.
+  enableScreens();
 
   if (fontScale !== 1) emulateFontScale(fontScale);
 }
