@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/types/primitives';
 import type { SupplyItem } from '@/types/supplies';
 
-import { addCalendarDays } from './calendar';
+import { addCalendarDays, countDaysBetween } from './calendar';
 
 export const EXPIRY_NOTICE_DAYS = 30;
 
@@ -34,4 +34,12 @@ export function countExpiries(supplies: readonly SupplyItem[], today: CalendarDa
     else counts.expiringCount += 1;
   }
   return counts;
+}
+
+/** "Expired", "Expires today", "Expires tomorrow" or "Expires in 12 days" */
+export function describeExpiry(expiresOn: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, expiresOn);
+  if (dayCount < 0) return 'Expired';
+  if (dayCount === 0) return 'Expires today';
+  return dayCount === 1 ? 'Expires tomorrow' : `Expires in ${dayCount} days`;
 }
