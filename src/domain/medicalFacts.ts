@@ -19,3 +19,14 @@ export function listMedicalFacts(card: MedicalCard): MedicalFact[] {
     { field: 'bloodType', label: 'Blood type', text: card.bloodType ?? '' },
   ];
 }
+
+/** "Allergies: Pollen · Blood type: O+" */
+export function summarizeMedicalCard(card: MedicalCard): string {
+  const recordedFacts = listMedicalFacts(card).filter(({ text }) => text !== '');
+  if (recordedFacts.length === 0) return 'Nothing recorded yet';
+  return recordedFacts.map(({ label, text }) => `${label}: ${joinLines(text)}`).join(' · ');
+}
+
+export function joinLines(text: string): string {
+  return text.replace(/\s*\n\s*/g, '; ');
+}

@@ -11,6 +11,11 @@ export function isDialable(phone: string): boolean {
   return /\d/.test(extractDialString(phone));
 }
 
+/** True for a number such as "555 0142 ext 7", whose dial string differs from what it suggests. */
+export function hasUndialedLetters(phone: string): boolean {
+  return isDialable(phone) && /[a-z]/i.test(phone);
+}
+
 export function buildTelUrl(phone: string): string {
   // An unencoded `#` would start the URL's fragment. RFC 3966 allows `+` and `*` as they are.
   return `tel:${extractDialString(phone).replace(/#/g, '%23')}`;

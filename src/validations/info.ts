@@ -30,3 +30,10 @@ export const planSchema = z.object({
   body: freeTextSchema,
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<Omit<Plan, 'id'>>;
+
+export const contactFormSchema = contactSchema.omit({ sort: true });
+
+/** The form holds an unknown blood type as an empty string. */
+export const medicalCardFormSchema = medicalCardSchema.extend({
+  bloodType: shortTextSchema.transform((bloodType) => bloodType || null),
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { summarizeMedicalCard } from '@/domain/medicalFacts';
+import { useStoreSelector } from '@/hooks/useStore';
+import { selectMedicalCards } from '@/redux/selectors/infoSelectors';
+
+import { EmptyPanel } from '../common/EmptyPanel';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Typography } from '../ui/Typography';
+import { InitialCircle } from './InitialCircle';
+import { MedicalCardEditor } from './MedicalCardEditor';
+
+export function MedicalCardsTab(): ReactElement {
+  const navigation = useNavigation();
+  const cards = useStoreSelector(selectMedicalCards);
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <>
+      {cards.length === 0 ? (
+        <EmptyPanel
+          illustration="medicalCard"
+          title="What should a helper know?"
+          message="Keep each person’s allergies and medications ready to show."
+          action={{ label: 'Add medical card', onPress: () => setIsAdding(true) }}
+        />
+      ) : (
+        <>
+          <CardList>
+            {cards.map((card) => (
+              <ListRow
+                key={card.id}
+                title={card.person}
+                leading={<InitialCircle name={card.person} tint="green" />}
+                hasChevron
+                onPress={() => navigation.navigate('MedicalCard', { cardId: card.id })}
+              >
+                <Typography variant="caption" numberOfLines={2}>
+                  {summarizeMedicalCard(card)}
+                </Typography>
+              </ListRow>
+            ))}
+          </CardList>
+          <Button
+            label="Add medical card"
+            icon="add"
+            variant="outline"
+            onPress={() => setIsAdding(true)}
+          />
+          <Notice message="Open a card to show it to a helper in large type. Cards are not locked, so keep anything private in the vault." />
+        </>
+      )}
+      {isAdding && <MedicalCardEditor onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}
