@@ -2,5 +2,9 @@ import type { Outage } from '@/types/outage';
 
 import type { StoreState } from '../store';
 
+export function findOpenOutage(outages: readonly Outage[]): Outage | undefined {
+  return outages.find((outage) => outage.endedAt === null);
+}
+
 export const selectOpenOutage = (state: StoreState): Outage | undefined =>
-  state.records.outages.find((outage) => outage.endedAt === null);
+  findOpenOutage(state.records.outages);

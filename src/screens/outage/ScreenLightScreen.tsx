@@ -1,7 +1,62 @@
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
-import { DetailScreen } from '@/components/layout/DetailScreen';
+import { Typography } from '@/components/ui/Typography';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useBrightnessOverride } from '@/hooks/useBrightnessOverride';
+import { fixedColors, spacing } from '@/theme';
+import type { RouteParamList } from '@/types/navigation';
+
+const LIGHTS = {
+  flashlight: { color: fixedColors.white, level: 1, closeLabel: 'Turn off the flashlight' },
+  nightLight: { color: fixedColors.nightLight, level: 0.2, closeLabel: 'Turn off the night light' },
+};
 
 export function ScreenLightScreen(): ReactElement {
-  return <DetailScreen title="ScreenLight">{null}</DetailScreen>;
+  const navigation = useNavigation();
+  const { mode } = useRoute<RouteProp<RouteParamList, 'ScreenLight'>>().params;
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const { color, level, closeLabel } = LIGHTS[mode];
+
+  function turnOffLight(): void {
+    // The second tap of a double tap would otherwise also leave Outage Mode.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  useEffect(() => Toast.hide(), []);
+  useBrightnessOverride(level);
+  useBackHandler(turnOffLight, isFocused);
+
+  // Touchable is avoided, because its pressed state would dim the light.
+  return (
+    <Pressable
+      role="button"
+      aria-label={closeLabel}
+      onPress={turnOffLight}
+      onAccessibilityEscape={turnOffLight}
+      style={[styles.light, { backgroundColor: color, paddingBottom: insets.bottom }]}
+    >
+      {isFocused && <StatusBar hidden />}
+      {mode === 'nightLight' && (
+        <Typography
+          variant="subheading"
+          color={fixedColors.onNightLight}
+          isCentered
+          style={styles.hint}
+        >
+          Tap anywhere to turn off
+        </Typography>
+      )}
+    </Pressable>
+  );
 }
+
+const styles = StyleSheet.create({
+  light: { flex: 1, justifyContent: 'flex-end' },
+  hint: { padding: spacing.xxxl },
+});
