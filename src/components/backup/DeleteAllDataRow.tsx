@@ -1,3 +1,47 @@
-export function DeleteAllDataRow(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useConfirm, type Confirmation } from '@/hooks/useConfirm';
+import { useDesignTokens } from '@/hooks/useDesignTokens';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { useSubmission } from '@/hooks/useSubmission';
+import { deleteAllData } from '@/redux/thunks/deletionThunks';
+import { showErrorToast, showToast } from '@/services/toasts';
+
+import { IconCircle } from '../ui/IconCircle';
+import { ListRow } from '../ui/ListRow';
+
+const DELETE_CONFIRMATION: Confirmation = {
+  title: 'Delete all data?',
+  message:
+    'Your household, supplies, go-bags, contacts, medical cards and vault notes are erased from this phone, along with everything else in Tideover. This cannot be undone. Backup files that you saved are not touched.',
+  confirmLabel: 'Delete everything',
+  isDestructive: true,
+};
+
+const INCOMPLETE_CLEANUP_MESSAGE =
+  'Your data is deleted, but a reminder or temporary file may remain. Reinstalling Tideover clears those.';
+
+export function DeleteAllDataRow(): ReactElement {
+  const dispatch = useStoreDispatch();
+  const { colors } = useDesignTokens();
+  const requestConfirmation = useConfirm();
+  const deletion = useSubmission(async () => {
+    if (!(await requestConfirmation(DELETE_CONFIRMATION))) return;
+    try {
+      const { isCleanupComplete } = await dispatch(deleteAllData());
+      showToast(isCleanupComplete ? 'All data deleted' : INCOMPLETE_CLEANUP_MESSAGE);
+    } catch (error) {
+      showErrorToast(error, 'Your data could not be deleted, and nothing was changed.');
+    }
+  });
+
+  return (
+    <ListRow
+      title="Delete all data"
+      titleColor={colors.danger}
+      subtitle="Erase everything and start again"
+      leading={<IconCircle icon="delete" tint="neutral" />}
+      onPress={deletion.submit}
+    />
+  );
 }
