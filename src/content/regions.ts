@@ -15,3 +15,11 @@ export function getRegion(key: string): Region {
   }
   return region;
 }
+
+/** The region to preselect for the country in the phone's language settings. */
+export function findDefaultRegion(countryCode: string | null): Region {
+  return (
+    REGIONS.find((region) => region.countryCodes.includes(countryCode ?? '')) ??
+    getRegion('general')
+  );
+}

@@ -1,8 +1,10 @@
+import type { LineFilter } from './supplies';
+
 export type InfoTab = 'contacts' | 'medicalCards' | 'routes';
 
 export type RouteParamList = {
   Dashboard: undefined;
-  Supplies: { filter: 'expiring' | 'belowTarget' } | undefined;
+  Supplies: { filter: LineFilter } | undefined;
   GoBags: undefined;
   Power: undefined;
   InfoHub: { tab: InfoTab } | undefined;

@@ -30,3 +30,5 @@ export type SupplyFields = Omit<SupplyItem, 'id' | 'updatedAt'>;
 
 /** The fields that the user enters in the supply editor. */
 export type SupplyInput = Omit<SupplyFields, 'fromPack' | 'catalogKey' | 'hasCustomTarget'>;
+
+export type LineFilter = 'all' | 'expiring' | 'belowTarget';

@@ -61,3 +61,8 @@ export function searchCatalog(query: string): CatalogEntry[] {
   }
   return [...nameMatches, ...otherMatches];
 }
+
+export function findCatalogEntryByName(name: string): CatalogEntry | undefined {
+  const normalizedName = normalizeForSearch(name);
+  return SEARCH_INDEX.find((indexed) => indexed.name === normalizedName)?.entry;
+}

@@ -10,12 +10,21 @@ import type { BatchDraft, SupplyChanges } from './supplyChanges';
 import { calculateStoredTarget } from './targets';
 
 /** The lines for the household's children and pets. */
-export function listMemberLines({ children, pets }: HouseholdMembers): PackLine[] {
+function listMemberLines({ children, pets }: HouseholdMembers): PackLine[] {
   const petTypes = PET_TYPES.filter((type) => pets.some((pet) => pet.type === type));
   return [
     ...(children > 0 ? MEMBER_PACK_LINES.children : []),
     ...petTypes.flatMap((type) => MEMBER_PACK_LINES[type]),
   ];
+}
+
+/** The lines for the kinds of members that `household` has and `previousHousehold` had not. */
+export function listNewMemberLines(
+  previousHousehold: HouseholdMembers,
+  household: HouseholdMembers,
+): PackLine[] {
+  const previousLines = listMemberLines(previousHousehold);
+  return listMemberLines(household).filter((line) => !previousLines.includes(line));
 }
 
 export function listPackLines(packKey: string, household: HouseholdMembers): PackLine[] {

@@ -23,7 +23,9 @@ export function addQuantities(first: number, second: number): number {
 /** The fields of `line` after `addition` joins it. Only a stated target or daily use replaces. */
 function mergeLineFields(line: LineFields, addition: LineFields): LineFields {
   const hasNewTarget =
-    addition.targetQty !== null && addition.targetQty !== line.targetQty && !addition.fromPack;
+    addition.targetQty !== null &&
+    addition.targetQty !== line.targetQty &&
+    addition.hasCustomTarget;
   return {
     ...pickLineFields(line),
     targetQty: hasNewTarget ? addition.targetQty : line.targetQty,

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isExpiredStock } from '@/domain/expiry';
+import { useStoreSelector } from '@/hooks/useStore';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
+import { selectToday } from '@/redux/selectors/recordSelectors';
+import { clearExpiredBatches, replaceBatches } from '@/redux/thunks/supplyThunks';
+import { spacing } from '@/theme';
+import type { SupplyItem } from '@/types/supplies';
+
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { ReplacementDateSheet } from './ReplacementDateSheet';
+
+interface ExpiredStockActionsProps {
+  name: string;
+  batches: readonly SupplyItem[];
+}
+
+/** Clears or replaces the expired batches among `batches`. */
+export function ExpiredStockActions({
+  name,
+  batches,
+}: ExpiredStockActionsProps): ReactElement | null {
+  const today = useStoreSelector(selectToday);
+  const runUndoableChange = useUndoableChange();
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const ids = batches.filter((batch) => isExpiredStock(batch, today)).map(({ id }) => id);
+  if (ids.length === 0) return null;
+
+  return (
+    <View style={styles.actions}>
+      <ChipRow>
+        <Chip
+          icon="refresh"
+          label="Replace"
+          accessibilityLabel={`Replace expired ${name}`}
+          emphasis="outline"
+          onPress={() => setIsChoosingDate(true)}
+        />
+        <Chip
+          icon="delete"
+          label="Clear"
+          accessibilityLabel={`Clear expired ${name}`}
+          emphasis="outline"
+          onPress={() => runUndoableChange(clearExpiredBatches(ids), 'Cleared')}
+        />
+      </ChipRow>
+      {isChoosingDate && (
+        <ReplacementDateSheet
+          onSelect={(expiresOn) => runUndoableChange(replaceBatches(ids, expiresOn), 'Replaced')}
+          onClose={() => setIsChoosingDate(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,106 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { resolveEditedFields, type EditorSubject } from '@/domain/supplies/editedFields';
+import { createBatchFields, findLine } from '@/domain/supplies/lines';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { useZodForm } from '@/hooks/useZodForm';
+import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
+import { addSupplies, deleteSupplies, editSupply } from '@/redux/thunks/supplyThunks';
+import { showToast } from '@/services/toasts';
+import type { SupplyInput } from '@/types/supplies';
+import { createSupplyFormSchema } from '@/validations/supply';
+import { toSupplyFormValues } from '@/validations/supplyFormValues';
+
+import { EditorSheet } from '../layout/EditorSheet';
+import { Button } from '../ui/Button';
+import { Typography } from '../ui/Typography';
+import { AmountFields } from './AmountFields';
+import { CategoryField } from './CategoryField';
+import { ContributionLine } from './ContributionLine';
+import { DetailFields } from './DetailFields';
+import { ExpiryField } from './ExpiryField';
+import { NameField } from './NameField';
+
+interface SupplyEditorProps {
+  subject: EditorSubject;
+  /** Called with null to close, or with a new batch of the same line for "Add a batch". */
+  onChangeSubject: (subject: EditorSubject | null) => void;
+}
+
+/** Give it `subject.id` as its key, so that another subject starts a new form. */
+export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): ReactElement {
+  const { id } = subject;
+  const isNew = id === undefined;
+  const dispatch = useStoreDispatch();
+  const formatter = useFormatter();
+  const supplies = useStoreSelector(selectSupplyItems);
+  const lineBatches = useMemo(
+    () => (isNew ? [] : (findLine(supplies, subject)?.batches ?? [])),
+    [isNew, supplies, subject],
+  );
+
+  const schema = useMemo(() => createSupplyFormSchema(formatter.languageTag), [formatter]);
+  const isQuantityBlank = isNew && subject.quantity === 0;
+  const form = useZodForm(schema, {
+    ...toSupplyFormValues(subject, formatter),
+    ...(isQuantityBlank && { quantity: '' }),
+  });
+  const { isDirty } = form.formState;
+  const addBatch = useDiscardGuard(isDirty, () => onChangeSubject(createBatchFields(subject, 0)));
+
+  async function saveSupply(input: SupplyInput): Promise<void> {
+    const fields = resolveEditedFields(input, subject);
+    await dispatch(isNew ? addSupplies([fields]) : editSupply(id, fields));
+    showToast('Saved');
+    onChangeSubject(null);
+  }
+
+  async function deleteBatch(batchId: number): Promise<void> {
+    await dispatch(deleteSupplies([batchId]));
+    showToast('Deleted');
+    onChangeSubject(null);
+  }
+
+  const hasOtherBatches = lineBatches.length > 1;
+  return (
+    <EditorSheet
+      title={isNew ? 'Add a supply' : 'Edit supply'}
+      isDirty={isDirty}
+      onClose={() => onChangeSubject(null)}
+      onSave={form.handleSubmit(saveSupply)}
+      summary={
+        <ContributionLine form={form} schema={schema} lineBatches={lineBatches} editedId={id} />
+      }
+      deletion={
+        isNew
+          ? undefined
+          : {
+              label: 'Delete supply',
+              title: hasOtherBatches ? 'Delete this batch?' : 'Delete this supply?',
+              message: hasOtherBatches
+                ? `Your other batches of “${subject.name}” stay.`
+                : `“${subject.name}” will be removed from your supplies.`,
+              onDelete: () => deleteBatch(id),
+            }
+      }
+    >
+      <NameField form={form} shouldSuggest={isNew} shouldFocus={subject.name === ''} />
+      <CategoryField form={form} />
+      <AmountFields form={form} shouldFocus={isQuantityBlank && subject.name !== ''} />
+      <ExpiryField form={form} />
+      <DetailFields
+        form={form}
+        isInitiallyExpanded={subject.note !== null || subject.dailyUse !== null}
+      />
+      {hasOtherBatches && (
+        <Typography variant="caption">
+          Quantity, expiry, location and note belong to this batch. Other changes apply to all{' '}
+          {lineBatches.length} batches.
+        </Typography>
+      )}
+      {!isNew && <Button label="Add a batch" icon="add" variant="outline" onPress={addBatch} />}
+    </EditorSheet>
+  );
+}
