@@ -1,0 +1,149 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { EMPTY_SNAPSHOT } from '@/database/snapshot';
+
+import { buildWaterItem } from '../support/builders';
+import { openDigestSettings, sendTestDigest } from '../support/digestActions';
+import { advanceTimers, press, pressSystemBack, typeInto } from '../support/renderApp';
+import { failWrites, readStoredRecords } from '../support/testServices';
+
+const DIGEST_OFF = { digestSettings: EMPTY_SNAPSHOT.digestSettings };
+
+async function openSetup() {
+  const services = await openDigestSettings(DIGEST_OFF);
+  await press(/Weekly digest/, 'switch');
+  return services;
+}
+
+async function readDigestSettings(services) {
+  return (await readStoredRecords(services)).digestSettings;
+}
+
+describe('turning on', () => {
+  it('shows the text first', async () => {
+    const services = await openSetup();
+
+    expect(within(screen.getByLabelText('Set up the digest')).getByText(/^Runway:/)).toBeVisible();
+    expect((await readDigestSettings(services)).enabled).toBe(false);
+  });
+
+  it('stores the trimmed address and the weekday', async () => {
+    const services = await openSetup();
+
+    await typeInto('Email address', ' kim@example.com ');
+    await press('Friday', 'radio');
+    await press('Turn on');
+
+    expect(await readDigestSettings(services)).toMatchObject({
+      enabled: true,
+      email: 'kim@example.com',
+      weekday: 5,
+    });
+  });
+
+  it('asks for permission and schedules the prompt', async () => {
+    const services = await openSetup();
+
+    await typeInto('Email address', 'kim@example.com');
+    await press('Turn on');
+    await advanceTimers(500);
+
+    expect(services.notifications.scheduled[0]).toMatchObject({
+      kind: 'digest',
+      fireAt: new Date(2027, 0, 17, 10),
+    });
+  });
+
+  it('refuses an invalid address', async () => {
+    await openSetup();
+
+    await typeInto('Email address', 'kim@example');
+    await press('Turn on');
+
+    expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
+  });
+
+  it('keeps the address when the write fails', async () => {
+    const services = await openSetup();
+    failWrites(services);
+
+    await typeInto('Email address', 'kim@example.com');
+    await press('Turn on');
+
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('kim@example.com')).toBeOnTheScreen();
+  });
+
+  it('asks before Android Back discards the address', async () => {
+    await openSetup();
+    await typeInto('Email address', 'kim@example.com');
+
+    await pressSystemBack();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+it('changes the weekday', async () => {
+  await openDigestSettings();
+
+  await press(/Every Sunday/);
+  await press('Wednesday', 'radio');
+  await press('Save');
+
+  expect(screen.getByText('Next on January 13')).toBeOnTheScreen();
+});
+
+it('turns the digest off', async () => {
+  const services = await openDigestSettings();
+
+  await press(/Weekly digest/, 'switch');
+
+  expect((await readDigestSettings(services)).enabled).toBe(false);
+});
+
+it('says that email is not set up in a build without a relay URL', async () => {
+  await openDigestSettings({}, { digestSender: null });
+
+  expect(screen.getByText('Email is not set up')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send a test' })).toBeNull();
+});
+
+describe('a test', () => {
+  it('sends exactly the previewed text', async () => {
+    const services = await openDigestSettings({ supplyItems: [buildWaterItem({ quantity: 44 })] });
+    await press('Send a test');
+    const previewedText = screen.getByText(/^Runway:/).props.children;
+
+    await press('Send');
+
+    expect(services.digestSender.requests).toMatchObject([{ body: previewedText }]);
+  });
+
+  it('sends nothing when cancelled', async () => {
+    const services = await openDigestSettings();
+
+    await press('Send a test');
+    await press('Cancel');
+
+    expect(services.digestSender.requests).toEqual([]);
+  });
+
+  it('shows the reason for a refusal', async () => {
+    const services = await openDigestSettings();
+    services.digestSender.mode = 'refuse';
+
+    await sendTestDigest();
+
+    expect(screen.getByText('The SMTP server refused the recipient')).toBeOnTheScreen();
+  });
+
+  it('stays open when it cannot be queued', async () => {
+    const services = await openDigestSettings();
+    failWrites(services);
+
+    await sendTestDigest();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+  });
+});

@@ -1,0 +1,99 @@
+import type { Page } from 'playwright-core';
+
+import {
+  enableDigest,
+  openDigestSettings,
+  openReminderSettings,
+  sendTestDigest,
+} from '../../e2e/support/digestActions';
+import type { ScreenState } from '../screenStates';
+
+const LONG_EMAIL = 'alexandria.montgomery-featherstonehaugh.household@postoffice.example.com';
+
+async function enableReminders(page: Page): Promise<void> {
+  await openReminderSettings(page);
+  await page.getByRole('switch', { name: 'Expiry reminders' }).click();
+  await page.getByRole('switch', { name: 'Weekly nudge' }).click();
+}
+
+async function waitForToastToHide(page: Page, message: string): Promise<void> {
+  await page.getByText(message).waitFor();
+  await page.waitForTimeout(3000);
+}
+
+export const states: ScreenState[] = [
+  { name: 'reminders-off', scenario: 'family', prepare: openReminderSettings },
+  {
+    name: 'reminders-on',
+    scenario: 'family',
+    prepare: async (page) => {
+      await enableReminders(page);
+      await page.getByText('Nothing scheduled').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'reminders-denied',
+    scenario: 'family',
+    prepare: async (page) => {
+      await page.evaluate(() => (window.previewServices.notifications.requestResult = 'denied'));
+      await enableReminders(page);
+    },
+  },
+  {
+    name: 'reminders-with-digest',
+    scenario: 'family',
+    prepare: async (page) => {
+      await enableDigest(page);
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await page.getByRole('button', { name: /^Reminders/ }).click();
+    },
+  },
+  { name: 'digest-off', scenario: 'family', prepare: openDigestSettings },
+  { name: 'digest-not-set-up', scenario: 'family', relay: 'none', prepare: openDigestSettings },
+  {
+    name: 'digest-setup-error',
+    scenario: 'family',
+    prepare: async (page) => {
+      await openDigestSettings(page);
+      await page.getByRole('switch', { name: 'Weekly digest' }).click();
+      await page.getByLabel('Email address').fill('sam@example');
+      await page.getByRole('button', { name: 'Turn on' }).click();
+    },
+  },
+  {
+    name: 'digest-sent',
+    scenario: 'family',
+    prepare: async (page) => {
+      await enableDigest(page);
+      await sendTestDigest(page);
+      await waitForToastToHide(page, 'Digest sent');
+    },
+  },
+  {
+    name: 'digest-refused',
+    scenario: 'family',
+    prepare: async (page) => {
+      await page.evaluate(() => (window.previewServices.digestSender.mode = 'refuse'));
+      await enableDigest(page, { email: LONG_EMAIL });
+      await sendTestDigest(page);
+      await waitForToastToHide(page, 'Digest queued');
+    },
+  },
+  {
+    name: 'digest-test-offline',
+    scenario: 'family',
+    prepare: async (page) => {
+      await enableDigest(page, { email: LONG_EMAIL });
+      await page.evaluate(() => window.previewServices.network.setConnected(false));
+      await page.getByRole('button', { name: 'Send a test' }).click();
+    },
+  },
+  {
+    name: 'digest-prompt',
+    scenario: 'family',
+    prepare: async (page) => {
+      await enableDigest(page, { weekdayName: 'Monday' });
+      await waitForToastToHide(page, 'Weekly digest is on');
+    },
+  },
+];

@@ -1,0 +1,26 @@
+import { act } from '@testing-library/react-native';
+
+import { buildDigestSettings } from './digestBuilders';
+import { advanceTimers, press, renderApp } from './renderApp';
+
+/** Launches the app, by default with the digest on, and opens the digest settings. */
+export async function openDigestSettings(records = {}, overrides = {}) {
+  const services = await renderApp(
+    { digestSettings: buildDigestSettings(), ...records },
+    overrides,
+  );
+  await press('Settings');
+  await press(/^Weekly digest/);
+  return services;
+}
+
+export async function sendTestDigest() {
+  await press('Send a test');
+  await press('Send');
+  await advanceTimers();
+}
+
+export async function setConnected(services, isConnected) {
+  act(() => services.network.setConnected(isConnected));
+  await advanceTimers();
+}
