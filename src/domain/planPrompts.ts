@@ -1,10 +1,10 @@
 const PLAN_PROMPTS = [
   'Where we meet',
   'Who does what',
-  'Shutting off water and gas',
+  'Utility shutoffs',
   'Who we check on',
   'Children and pets',
-  'Where we could stay',
+  'Where we can stay',
 ] as const;
 
 export type PlanPrompt = (typeof PLAN_PROMPTS)[number];

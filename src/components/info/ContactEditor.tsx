@@ -30,6 +30,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
   return (
     <EditorSheet
       title={contact ? 'Edit contact' : 'New contact'}
+      isCompact
       isDirty={formState.isDirty}
       onClose={onClose}
       onSave={handleSubmit(async (values) => {

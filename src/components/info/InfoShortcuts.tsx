@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describePlanAge } from '@/domain/planStatus';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectPlan } from '@/redux/selectors/infoSelectors';
 import { selectToday } from '@/redux/selectors/recordSelectors';
@@ -12,21 +11,25 @@ import { spacing } from '@/theme';
 
 import { ShortcutCard } from './ShortcutCard';
 
+/** Below this width, at normal text size, "Household plan" wraps in a half-width card. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 export function InfoShortcuts(): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const plan = useStoreSelector(selectPlan);
   const today = useStoreSelector(selectToday);
 
   return (
-    <View style={[styles.cards, !isNarrow && styles.row]}>
+    <View style={[styles.cards, !isStacked && styles.row]}>
       <ShortcutCard
         icon="plan"
         tint="blue"
         title="Household plan"
         status={describePlanAge(plan, today, formatter)}
-        isFullWidth={isNarrow}
+        isFullWidth={isStacked}
         onPress={() => navigation.navigate('HouseholdPlan')}
       />
       <ShortcutCard
@@ -34,7 +37,7 @@ export function InfoShortcuts(): ReactElement {
         tint="violet"
         title="Vault"
         status="Locked"
-        isFullWidth={isNarrow}
+        isFullWidth={isStacked}
         onPress={() => navigation.navigate('Vault')}
       />
     </View>

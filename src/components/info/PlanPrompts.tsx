@@ -34,7 +34,7 @@ export function PlanPrompts({
             key={prompt}
             label={prompt}
             accessibilityLabel={`Add heading: ${prompt}`}
-            icon="add"
+            icon={isExpanded ? undefined : 'add'}
             emphasis="outline"
             onPress={() => onSelect(prompt)}
           />

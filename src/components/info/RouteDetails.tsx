@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { splitRouteSteps } from '@/domain/routeSteps';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
@@ -12,6 +12,7 @@ import { Typography } from '../ui/Typography';
 /** The steps and the meeting point of `route`. The caller shows its name and the surface. */
 export function RouteDetails({ route }: { route: EvacuationRoute }): ReactElement {
   const { colors, textStyles } = useDesignTokens();
+  const stepNumberWidth = 1.5 * textStyles.body.fontSize * useWindowDimensions().fontScale;
   const { primary, teal } = colors.tints;
   const steps = splitRouteSteps(route.steps);
 
@@ -26,7 +27,7 @@ export function RouteDetails({ route }: { route: EvacuationRoute }): ReactElemen
           <View
             style={[
               styles.stepNumber,
-              { minWidth: textStyles.body.lineHeight, backgroundColor: primary.background },
+              { minWidth: stepNumberWidth, backgroundColor: primary.background },
             ]}
           >
             <Typography variant="label" color={primary.foreground} isCentered>

@@ -9,8 +9,8 @@ const MAX_CONTACT_CARD_COUNT = 8;
 const CONTACTS_PER_CARD = 4;
 const MEETING_POINTS_PER_CARD = 2;
 /** In code points: about three lines on a card. */
-const MAX_FACT_LENGTH = 110;
-const TRUNCATED_FACT_LENGTH = 80;
+const MAX_FACT_LENGTH = 100;
+const TRUNCATED_FACT_LENGTH = 70;
 
 const BLANK_ROW = html`<div class="card-row"></div>`;
 

@@ -13,6 +13,8 @@ export const WALLET_STYLES = html`<style>
   }
   .cards {
     font-size: 0;
+    orphans: 1;
+    widows: 1;
   }
   .card {
     display: inline-block;

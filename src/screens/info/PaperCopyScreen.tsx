@@ -51,7 +51,7 @@ export function PaperCopyScreen(): ReactElement {
       <Notice
         icon="batteryEmpty"
         title="Paper needs no battery"
-        message="Keep one copy by the door and one in each go-bag. Vault notes are never printed."
+        message="Keep a copy in each go-bag and one by the door. Vault notes are never printed."
       />
       <SectionHeading title="On the sheet" />
       <PaperCopyContents info={info} />
@@ -67,7 +67,7 @@ export function PaperCopyScreen(): ReactElement {
         {info.medicalCards.length > 0 && (
           <SwitchRow
             title="Medical cards"
-            subtitle="Anyone with the paper can read them"
+            subtitle="Visible to anyone who finds it"
             leading={<IconCircle icon="medical" tint="green" />}
             isOn={hasMedicalCards}
             onChange={setHasMedicalCards}
