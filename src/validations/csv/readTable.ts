@@ -87,9 +87,15 @@ function splitRows(text: string, delimiter: string): CsvTable | CsvRefusal {
   return refusal ?? { kind: 'table', rows };
 }
 
+/** The refusal for a file of `byteCount` bytes, which is known before the file is read. */
+export function checkFileSize(byteCount: number): CsvRefusal | null {
+  return byteCount > MAX_CSV_BYTES ? createRefusal('tooLarge') : null;
+}
+
 /** The non-empty rows below the header. */
 export function readTable(bytes: Uint8Array): CsvTable | CsvRefusal {
-  if (bytes.length > MAX_CSV_BYTES) return createRefusal('tooLarge');
+  const sizeRefusal = checkFileSize(bytes.length);
+  if (sizeRefusal) return sizeRefusal;
   const decoded = decodeUtf8(bytes);
   if (decoded === null) return createRefusal('notUtf8');
 

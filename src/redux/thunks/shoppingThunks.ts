@@ -1,0 +1,25 @@
+import { buildShoppingList, splitIntoBatches } from '@/domain/shopping/shoppingList';
+import { planAdditions } from '@/domain/supplies/supplyChanges';
+
+import { commitChanges } from '../commitChanges';
+import type { AsyncThunk } from '../store';
+import { applySupplyChanges, type QuantityChanges } from './supplyThunks';
+
+/** Logs the listed purchase for `lineKey`. A repeated call finds none and changes nothing. */
+export function logPurchase(lineKey: string): AsyncThunk<QuantityChanges> {
+  return commitChanges(async (unit) => {
+    const { household, supplyItems, preferences } = unit.records;
+    if (!household) return [];
+
+    const { purchases } = buildShoppingList({
+      household,
+      supplies: supplyItems,
+      today: unit.today,
+      goalDays: preferences.shoppingGoalDays,
+      unitSystem: preferences.unitSystem,
+    });
+    const purchase = purchases.find((candidate) => candidate.lineKey === lineKey);
+    if (!purchase) return [];
+    return applySupplyChanges(unit, planAdditions(supplyItems, splitIntoBatches(purchase)));
+  });
+}

@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildWaterItem } from '../support/builders';
+import {
+  advanceTimers,
+  openTab,
+  press,
+  pressSystemBack,
+  renderApp,
+  typeInto,
+} from '../support/renderApp';
+import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
+
+async function openQuickAdd(records = {}) {
+  const services = await renderApp(records);
+  await openTab('Supplies');
+  await press('Quick add');
+  return services;
+}
+
+async function readSupplies(services) {
+  return (await readStoredRecords(services)).supplyItems;
+}
+
+it('saves one usual package for each tap', async () => {
+  const services = await openQuickAdd();
+
+  await press('Add Bottled water');
+  await press('Add Bottled water');
+  await press('Add White rice');
+  await press('Save 2 supplies');
+
+  expect(await readSupplies(services)).toMatchObject([
+    { name: 'Bottled water', quantity: 12, litersPerUnit: 1.5 },
+    { name: 'White rice', quantity: 1, kcalPerUnit: 3650 },
+  ]);
+});
+
+it('shows the runway with the selection before saving', async () => {
+  await openQuickAdd({ supplyItems: [buildWaterItem({ quantity: 13 })] });
+
+  await press('Add Bottled water');
+
+  expect(screen.getByText('Water 2.0 days')).toBeOnTheScreen();
+});
+
+it('disables Save when the last package is removed', async () => {
+  await openQuickAdd();
+  await press('Add Pasta');
+
+  await press('Remove Pasta');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('saves a typed quantity in gallons with US units', async () => {
+  const services = await openQuickAdd({ preferences: buildPreferences({ unitSystem: 'us' }) });
+
+  await press(/^Drinking water/);
+  await typeInto('Quantity', '2,5');
+  await press('Done');
+  await press('Save 1 supply');
+
+  expect(await readSupplies(services)).toMatchObject([{ quantity: 2.5, unit: 'gal' }]);
+});
+
+it('refuses a negative quantity', async () => {
+  await openQuickAdd();
+
+  await press(/^Pasta/);
+  await typeInto('Quantity', '-1');
+  await press('Done');
+
+  expect(screen.getByText('Enter 0 or more.')).toBeOnTheScreen();
+});
+
+it('finds an entry by its alias', async () => {
+  await openQuickAdd();
+
+  await typeInto('Search the catalog', 'nappies');
+
+  expect(screen.getByRole('button', { name: 'Add Diapers' })).toBeOnTheScreen();
+});
+
+it('says when a search finds nothing', async () => {
+  await openQuickAdd();
+
+  await typeInto('Search the catalog', 'zzz');
+
+  expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
+});
+
+it('lists the selection from every category under Selected', async () => {
+  await openQuickAdd();
+  await press('Add Pasta');
+  await press('Water', 'radio');
+  await press('Add Sparkling water');
+
+  await press('Selected · 2', 'radio');
+
+  expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(2);
+});
+
+it('saves once on a double tap', async () => {
+  const services = await openQuickAdd();
+  await press('Add Pasta');
+  const saveButton = screen.getByRole('button', { name: 'Save 1 supply' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTimers();
+
+  expect(await readSupplies(services)).toMatchObject([{ quantity: 1 }]);
+});
+
+it('undoes a save', async () => {
+  const services = await openQuickAdd();
+  await press('Add Pasta');
+  await press('Save 1 supply');
+
+  await press('Undo');
+
+  expect(await readSupplies(services)).toEqual([]);
+});
+
+it('keeps the selection when the write fails', async () => {
+  const services = await openQuickAdd();
+  await press('Add Pasta');
+  failWrites(services);
+
+  await press('Save 1 supply');
+
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save 1 supply' })).toBeEnabled();
+});
+
+it('asks before Android Back discards a selection', async () => {
+  await openQuickAdd();
+  await press('Add Pasta');
+
+  await pressSystemBack();
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
