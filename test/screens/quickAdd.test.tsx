@@ -90,6 +90,15 @@ it('says when a search finds nothing', async () => {
   expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
 });
 
+it('opens the editor for a name that is not in the catalog', async () => {
+  await openQuickAdd();
+  await typeInto('Search the catalog', 'Kayak');
+
+  await press('Add it yourself');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kayak');
+});
+
 it('lists the selection from every category under Selected', async () => {
   await openQuickAdd();
   await press('Add Pasta');

@@ -5,7 +5,7 @@ import { describeCatalogEntry } from '@/domain/supplies/catalogText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { CatalogEntry } from '@/types/content';
-import { createQuantityFormSchema } from '@/validations/shopping';
+import { createQuantityFormSchema } from '@/validations/quickAdd';
 
 import { FormTextField } from '../form/FormTextField';
 import { EditorSheet } from '../layout/EditorSheet';

@@ -3,16 +3,15 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { getLineKey } from '@/domain/supplies/lines';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { useStoreSelector } from '@/hooks/useStore';
 import { useSubmission } from '@/hooks/useSubmission';
-import { useUndoToast } from '@/hooks/useUndoToast';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
 import { addSupplies } from '@/redux/thunks/supplyThunks';
 import { spacing } from '@/theme';
 import type { SupplyFields, SupplyItem } from '@/types/supplies';
 import type { CsvPreview, CsvProblem } from '@/validations/csv/csvResult';
 
-import { FieldError } from '../form/FieldError';
 import { DetailScreen } from '../layout/DetailScreen';
 import { screenStyles } from '../layout/ScreenFrame';
 import { Button } from '../ui/Button';
@@ -42,8 +41,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ fileName, preview, onClose }: ImportPreviewProps): ReactElement {
-  const dispatch = useStoreDispatch();
-  const showUndoToast = useUndoToast();
+  const runUndoableChange = useUndoableChange();
   const { formatCount } = useFormatter();
   const supplies = useStoreSelector(selectSupplyItems);
   const [shouldSkipExisting, setShouldSkipExisting] = useState(false);
@@ -62,9 +60,7 @@ export function ImportPreview({ fileName, preview, onClose }: ImportPreviewProps
   ].filter(({ data }) => data.length > 0);
 
   const importing = useSubmission(async () => {
-    const changes = await dispatch(addSupplies(additions));
-    showUndoToast(`Imported ${countText}`, changes);
-    onClose();
+    if (await runUndoableChange(addSupplies(additions), `Imported ${countText}`)) onClose();
   });
 
   return (
@@ -73,18 +69,15 @@ export function ImportPreview({ fileName, preview, onClose }: ImportPreviewProps
       isScrollable={false}
       onBack={onClose}
       footer={
-        <>
-          <FieldError message={importing.errorMessage} />
-          {additions.length > 0 ? (
-            <Button
-              label={`Import ${countText}`}
-              isBusy={importing.isSubmitting}
-              onPress={importing.submit}
-            />
-          ) : (
-            <Button label="Close this file" variant="outline" onPress={onClose} />
-          )}
-        </>
+        additions.length > 0 ? (
+          <Button
+            label={`Import ${countText}`}
+            isBusy={importing.isSubmitting}
+            onPress={importing.submit}
+          />
+        ) : (
+          <Button label="Close this file" variant="outline" onPress={onClose} />
+        )
       }
     >
       <SectionList<CsvProblem | SupplyFields, { title: string }>

@@ -3,20 +3,18 @@ import * as fc from 'fast-check';
 import { LABEL_HEIGHT, layOutForecast, PLOT_HEIGHT } from './forecastLayout';
 
 const days = fc.oneof(fc.nat(150), fc.nat(9000)).map((value) => value / 10);
-const layout = fc
-  .record({ waterDays: days, foodDays: days })
-  .map((runway) =>
-    layOutForecast(
-      {
-        startDate: '2027-01-11',
-        endDate: '2028-01-11',
-        startRunway: runway,
-        endRunway: runway,
-        drops: [],
-      },
-      240,
-    ),
-  );
+const layout = fc.record({ waterDays: days, foodDays: days }).map((runway) =>
+  layOutForecast(
+    {
+      startDate: '2027-01-11',
+      endDate: '2028-01-11',
+      startRunway: runway,
+      endRunway: runway,
+      drops: [],
+    },
+    240,
+  ),
+);
 
 it('keeps the two series labels apart', () => {
   fc.assert(

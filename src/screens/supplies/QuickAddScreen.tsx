@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { EmptyPanel } from '@/components/common/EmptyPanel';
-import { FieldError } from '@/components/form/FieldError';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { CatalogFilters } from '@/components/quickAdd/CatalogFilters';
 import { CatalogRow } from '@/components/quickAdd/CatalogRow';
+import { NoEntriesPanel } from '@/components/quickAdd/NoEntriesPanel';
 import { QuantitySheet } from '@/components/quickAdd/QuantitySheet';
 import { RunwayPreview } from '@/components/quickAdd/RunwayPreview';
 import { Button } from '@/components/ui/Button';
@@ -21,9 +20,8 @@ import {
   type CatalogSelection,
 } from '@/domain/shopping/quickAdd';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useStoreDispatch } from '@/hooks/useStore';
 import { useSubmission } from '@/hooks/useSubmission';
-import { useUndoToast } from '@/hooks/useUndoToast';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { addSupplies } from '@/redux/thunks/supplyThunks';
 import type { CatalogEntry } from '@/types/content';
 
@@ -32,8 +30,7 @@ const INITIAL_ROW_COUNT = 24;
 
 export function QuickAddScreen(): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useStoreDispatch();
-  const showUndoToast = useUndoToast();
+  const runUndoableChange = useUndoableChange();
   const { formatCount, unitSystem } = useFormatter();
   const [selection, setSelection] = useState<CatalogSelection>(new Map());
   const [filter, setFilter] = useState<CatalogFilter>('common');
@@ -50,9 +47,7 @@ export function QuickAddScreen(): ReactElement {
   }, []);
 
   const saving = useSubmission(async () => {
-    const changes = await dispatch(addSupplies(additions));
-    showUndoToast(`Added ${countText}`, changes);
-    navigation.goBack();
+    if (await runUndoableChange(addSupplies(additions), `Added ${countText}`)) navigation.goBack();
   });
 
   return (
@@ -63,7 +58,6 @@ export function QuickAddScreen(): ReactElement {
       footer={
         <>
           <RunwayPreview additions={additions} />
-          <FieldError message={saving.errorMessage} />
           <Button
             label={hasSelection ? `Save ${countText}` : 'Save'}
             isDisabled={!hasSelection}
@@ -89,20 +83,7 @@ export function QuickAddScreen(): ReactElement {
           />
         }
         ListEmptyComponent={
-          query.trim() === '' ? (
-            <EmptyPanel
-              illustration="shelf"
-              title="Nothing selected yet"
-              message="Tap + on what you have at home, and it is listed here."
-              action={{ label: 'Show common supplies', onPress: () => setFilter('common') }}
-            />
-          ) : (
-            <EmptyPanel
-              illustration="search"
-              title="Not in the catalog"
-              message="Try another word. You can add anything else by name on the Supplies tab."
-            />
-          )
+          <NoEntriesPanel query={query} onShowCommon={() => setFilter('common')} />
         }
         renderItem={({ item: entry, index }) => (
           <CardListCell isFirst={index === 0} isLast={index === entries.length - 1}>

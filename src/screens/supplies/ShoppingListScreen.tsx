@@ -3,9 +3,9 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { ReplacementSheet } from '@/components/shopping/ReplacementSheet';
 import { ShoppingListHeader } from '@/components/shopping/ShoppingListHeader';
 import { ShoppingRow } from '@/components/shopping/ShoppingRow';
+import { ReplacementDateSheet } from '@/components/supplies/ReplacementDateSheet';
 import { CardListCell } from '@/components/ui/CardListCell';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -19,11 +19,12 @@ import {
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { useUndoToast } from '@/hooks/useUndoToast';
+import { useStoreSelector } from '@/hooks/useStore';
+import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { selectToday } from '@/redux/selectors/recordSelectors';
 import { selectGoalDays, selectShoppingList } from '@/redux/selectors/shoppingSelectors';
 import { logPurchase } from '@/redux/thunks/shoppingThunks';
+import { replaceBatches } from '@/redux/thunks/supplyThunks';
 import { showErrorToast } from '@/services/toasts';
 import { spacing } from '@/theme';
 import type { SupplyItem } from '@/types/supplies';
@@ -31,10 +32,9 @@ import type { SupplyItem } from '@/types/supplies';
 const SHARE_FAILED_MESSAGE = 'The list could not be shared. Please try again.';
 
 export function ShoppingListScreen(): ReactElement {
-  const dispatch = useStoreDispatch();
   const { haptics, sharing } = useServices();
   const formatter = useFormatter();
-  const showUndoToast = useUndoToast();
+  const runUndoableChange = useUndoableChange();
   const runOnce = useDoubleTapGuard();
   const list = useStoreSelector(selectShoppingList);
   const goalDays = useStoreSelector(selectGoalDays);
@@ -47,15 +47,10 @@ export function ShoppingListScreen(): ReactElement {
     { key: 'replacements', data: list.replacements },
   ].filter(({ data }) => data.length > 0);
 
-  async function completePurchase({ lineKey, fields }: Purchase): Promise<void> {
+  function completePurchase({ lineKey, fields }: Purchase): void {
+    const amount = formatter.formatQuantity(fields.quantity, fields.unit);
     haptics.playSelection();
-    try {
-      const changes = await dispatch(logPurchase(lineKey));
-      const amount = formatter.formatQuantity(fields.quantity, fields.unit);
-      if (changes.length > 0) showUndoToast(`${fields.name}: added ${amount}`, changes);
-    } catch (error) {
-      showErrorToast(error);
-    }
+    runUndoableChange(logPurchase(lineKey), `${fields.name}: added ${amount}`);
   }
 
   function shareList(): void {
@@ -114,7 +109,12 @@ export function ShoppingListScreen(): ReactElement {
         )}
       />
       {replacedBatch && (
-        <ReplacementSheet batch={replacedBatch} onClose={() => setReplacedBatch(null)} />
+        <ReplacementDateSheet
+          onSelect={(expiresOn) =>
+            runUndoableChange(replaceBatches([replacedBatch.id], expiresOn), 'Replaced')
+          }
+          onClose={() => setReplacedBatch(null)}
+        />
       )}
     </DetailScreen>
   );
