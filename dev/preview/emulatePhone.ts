@@ -14,6 +14,15 @@ export function emulatePhone(fontScale: number): void {
   const inputState: Partial<Record<keyof typeof TextInput.State, unknown>> = TextInput.State;
   inputState.currentlyFocusedInput ??= inputState.currentlyFocusedField;
 
+  // BottomSheetTextInput identifies its node with this method in a browser, and warns without it.
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
+
   // As on iOS, there is no Back button. react-native-web would log an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 

@@ -53,7 +53,12 @@ export function CountStepper({ noun, value, min, max, onChange }: CountStepperPr
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: spacing.md,
+  },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -12,7 +21,7 @@ import {
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { radii, spacing } from '@/theme';
 
-import { IsInsideSheetContext } from '../layout/IsInsideSheetContext';
+import { SheetStatusContext } from '../layout/SheetStatusContext';
 import { Typography } from '../ui/Typography';
 import { FieldError } from './FieldError';
 
@@ -41,18 +50,28 @@ export function TextField({
   accessory,
   onFocus,
   onBlur,
+  autoFocus = false,
   style,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, textStyles, controlHeight, colorScheme } = useDesignTokens();
   const [isFocused, setIsFocused] = useState(false);
+  const sheetStatus = useContext(SheetStatusContext);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInsideSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const Input = sheetStatus ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const { fontFamily, fontSize } = textStyles.body;
   const activeColor = errorMessage ? colors.danger : colors.primary;
   const isHighlighted = isFocused || Boolean(errorMessage);
+
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  // Native autoFocus would raise the keyboard while the sheet is still off screen.
+  const shouldFocus = autoFocus && sheetStatus !== 'opening';
+  useEffect(() => {
+    if (shouldFocus && !TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   return (
     <View style={[styles.field, style]}>
@@ -71,6 +90,7 @@ export function TextField({
         ]}
       >
         <Input
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={colorScheme}

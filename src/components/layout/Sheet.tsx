@@ -13,9 +13,9 @@ import { radii, spacing } from '@/theme';
 
 import { IconButton } from '../ui/IconButton';
 import { Typography } from '../ui/Typography';
-import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { SheetStatusContext } from './SheetStatusContext';
 
 const HANDLE_HEIGHT = 16;
 
@@ -57,7 +57,13 @@ export function Sheet({
   const height = isCompact ? Math.min(fittedHeight, maxHeight) : maxHeight;
   const snapPoints = useMemo(() => [height], [height]);
 
-  useEffect(() => () => Keyboard.dismiss(), []);
+  const [hasOpened, setHasOpened] = useState(false);
+
+  // The keyboard belongs to an input behind the sheet when it opens, and inside it when it closes.
+  useEffect(() => {
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
 
   // BottomSheetModal is avoided: it animates out after unmounting, and a mistimed dismiss() blocks it.
   return (
@@ -72,11 +78,12 @@ export function Sheet({
         enableDynamicSizing={false}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"
+        onChange={() => setHasOpened(true)}
         onClose={onClose}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
-        <IsInsideSheetContext value>
+        <SheetStatusContext value={hasOpened ? 'open' : 'opening'}>
           <View
             style={styles.header}
             onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -107,7 +114,7 @@ export function Sheet({
           >
             {footer}
           </View>
-        </IsInsideSheetContext>
+        </SheetStatusContext>
       </BottomSheet>
     </Overlay>
   );

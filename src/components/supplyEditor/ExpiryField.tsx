@@ -52,7 +52,7 @@ export function ExpiryField({ form }: { form: SupplyForm }): ReactElement {
         control={form.control}
         name="expiresOn"
         label="Expiry date (optional)"
-        placeholder={`03/${Number(today.slice(0, 4)) + 1}`}
+        placeholder={`Such as 03/${Number(today.slice(0, 4)) + 1}`}
         hint={
           understoodText && understoodText !== text ? `Understood as ${understoodText}` : undefined
         }

@@ -14,7 +14,7 @@ import { createSupplyFormSchema } from '@/validations/supply';
 import { toSupplyFormValues } from '@/validations/supplyFormValues';
 
 import { EditorSheet } from '../layout/EditorSheet';
-import { Button } from '../ui/Button';
+import { TextLink } from '../ui/TextLink';
 import { Typography } from '../ui/Typography';
 import { AmountFields } from './AmountFields';
 import { CategoryField } from './CategoryField';
@@ -100,7 +100,7 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
           {lineBatches.length} batches.
         </Typography>
       )}
-      {!isNew && <Button label="Add a batch" icon="add" variant="outline" onPress={addBatch} />}
+      {!isNew && <TextLink label="Add a batch" icon="add" onPress={addBatch} />}
     </EditorSheet>
   );
 }

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import type { SupplyInput, SupplyItem } from '@/types/supplies';
 import { isExpired } from '../expiry';
 import type { Formatter } from '../formatter';
 import type { WaterAndEnergy } from '../needs';
+import { floorTo } from '../rounding';
 import { sumStock } from '../runway';
 import { isMissingFactor } from './lineSummaries';
 
@@ -55,7 +56,12 @@ export function describeContribution(
     daysBefore -
     toDays(sumStock(lineBatches, today)) +
     toDays(sumStock([input, ...otherBatches], today));
-  const share = `${formatter.formatDays(toDays(sumStock([input], today)))} of ${input.category}`;
+  const ownDays = toDays(sumStock([input], today));
+  const ownDaysText =
+    floorTo(ownDays, 1) > 0
+      ? formatter.formatDays(ownDays)
+      : `under ${formatter.formatTenths(0.1)} day`;
+  const share = `${ownDaysText} of ${input.category}`;
 
   const text =
     editedId === undefined

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from '@/content/categories';
 import type { SupplyItem } from '@/types/supplies';
 
-import { inflectUnit, type Formatter } from '../formatter';
+import type { Formatter } from '../formatter';
 import type { WaterAndEnergy } from '../needs';
 import { ceilTo } from '../rounding';
 import type { Runway } from '../runway';
@@ -17,42 +17,40 @@ export function formatTarget(line: LineFields, target: number, formatter: Format
   return formatter.formatQuantity(line.hasCustomTarget ? target : ceilTo(target), line.unit);
 }
 
-/** "24 bottles · 3.0 days", "1 of 2 items" or "2 boxes · not counted" */
-export function describeLine(summary: LineSummary, formatter: Formatter): string {
-  const {
-    head,
-    batches,
-    quantity,
-    target,
-    targetShare,
-    isBelowTarget,
-    daysCovered,
-    earliestExpiry,
-  } = summary;
+function describeStock(summary: LineSummary, formatter: Formatter): string {
+  const { head, batches, quantity, target, isBelowTarget, daysCovered } = summary;
   const totalQuantity = batches.reduce((total, batch) => total + batch.quantity, 0);
-  if (quantity === 0 && totalQuantity > 0)
+  if (quantity === 0 && totalQuantity > 0) {
     return `${formatter.formatQuantity(totalQuantity, head.unit)} · not counted`;
+  }
 
   const shouldShowTarget = target !== null && isBelowTarget && !isPackWaterLine(head);
-  const parts = [
-    shouldShowTarget
-      ? `${formatter.formatNumber(quantity)} of ${formatTarget(head, target, formatter)}`
-      : formatter.formatQuantity(quantity, head.unit),
-  ];
-  if (daysCovered !== null && quantity > 0) parts.push(formatter.formatDays(daysCovered));
+  const amount = shouldShowTarget
+    ? `${formatter.formatNumber(quantity)} of ${formatTarget(head, target, formatter)}`
+    : formatter.formatQuantity(quantity, head.unit);
   if (isMissingFactor(head))
-    parts.push(head.category === 'water' ? 'tap to add liters' : 'tap to add calories');
+    return `${amount} · tap to add ${head.category === 'water' ? 'liters' : 'calories'}`;
+  return daysCovered === null || quantity === 0
+    ? amount
+    : `${amount} · ${formatter.formatDays(daysCovered)}`;
+}
+
+/** "24 bottles · 3.0 days" or "1 of 2 items", with a further line for batches and for all water. */
+export function describeLine(summary: LineSummary, formatter: Formatter): string {
+  const { head, batches, target, targetShare, isBelowTarget, earliestExpiry } = summary;
+  const textLines = [describeStock(summary, formatter)];
+  if (batches.length > 1) {
+    const firstExpiry = earliestExpiry
+      ? `, first expiry ${formatter.formatDate(earliestExpiry)}`
+      : '';
+    textLines.push(`${formatter.formatNumber(batches.length)} batches${firstExpiry}`);
+  }
   if (isPackWaterLine(head) && isBelowTarget && target !== null && targetShare !== null) {
-    parts.push(
-      `all water at ${formatter.formatPercent(targetShare)} of ${formatTarget(head, target, formatter)}`,
+    textLines.push(
+      `All water: ${formatter.formatPercent(targetShare)} of ${formatTarget(head, target, formatter)}`,
     );
   }
-  if (batches.length === 1) return parts.join(' · ');
-
-  const firstExpiry = earliestExpiry
-    ? `, first expiry ${formatter.formatDate(earliestExpiry)}`
-    : '';
-  return `${parts.join(' · ')}\n${formatter.formatNumber(batches.length)} batches${firstExpiry}`;
+  return textLines.join('\n');
 }
 
 /** "March 31, 2027 · Pantry" */
@@ -102,10 +100,9 @@ export function describeSuggestion(
   }
 
   const target = line.target ?? 0;
-  const step = `${formatter.formatNumber(fields.quantity)} more ${inflectUnit(fields.unit, fields.quantity)}`;
-  const relation = line.quantity + fields.quantity >= target ? 'to reach' : 'toward';
-  return {
-    title: fields.name,
-    detail: `${step} ${relation} your target of ${formatter.formatNumber(ceilTo(target))}`,
-  };
+  const detail =
+    line.quantity + fields.quantity >= target
+      ? `${amount} to reach your target`
+      : `${amount} toward your target of ${formatter.formatNumber(ceilTo(target))}`;
+  return { title: fields.name, detail };
 }
