@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { MEMBER_PACK_LINES } from '@/content/starterPacks';
+
+import { buildWaterItem } from '../support/builders';
 import { press, pressSystemBack, renderApp } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -51,4 +54,71 @@ it('returns to the Dashboard on Android Back', async () => {
   await pressSystemBack();
 
   expect(screen.getByText('Your household could last')).toBeOnTheScreen();
+});
+
+describe('household', () => {
+  const packWater = buildWaterItem({
+    quantity: 0,
+    targetQty: 168,
+    fromPack: true,
+    catalogKey: 'drinking-water',
+  });
+
+  it('recomputes pack targets on save', async () => {
+    const services = await openSettings({ supplyItems: [packWater] });
+    await press(/^Household/);
+
+    await press('More adults');
+    await press('Save');
+
+    expect((await readStoredRecords(services)).supplyItems).toMatchObject([{ targetQty: 224 }]);
+  });
+
+  it('offers the lines for a new pet', async () => {
+    const services = await openSettings();
+    await press(/^Household/);
+    await press('Add cat');
+    await press('Save');
+
+    await press(/^Add \d+ targets/);
+
+    expect((await readStoredRecords(services)).supplyItems).toHaveLength(
+      MEMBER_PACK_LINES.cat.length,
+    );
+  });
+
+  it('asks before Android Back discards changes', async () => {
+    await openSettings();
+    await press(/^Household/);
+    await press('More adults');
+
+    await pressSystemBack();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('forgets discarded changes on the next visit', async () => {
+    await openSettings();
+    await press(/^Household/);
+    await press('More adults');
+    await press('Back');
+    await press('Discard');
+
+    await press(/^Household/);
+
+    expect(screen.getByText('5,400 kcal')).toBeOnTheScreen();
+  });
+});
+
+it('stores a new region and offers its pack without adding it', async () => {
+  const services = await openSettings();
+  await press(/^Region/);
+
+  await press('Japan', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Japan pack' })).toBeOnTheScreen();
+  expect(await readStoredRecords(services)).toMatchObject({
+    household: { region: 'japan' },
+    supplyItems: [],
+  });
 });

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeLocale } from '../../dev/fakes/system';
+import { press, pressSystemBack, relaunchApp, renderApp, typeInto } from '../support/renderApp';
+import { failWrites, readStoredRecords } from '../support/testServices';
+
+async function openHouseholdStep(deviceLocale = { languageTag: 'en-GB', countryCode: null }) {
+  const locale = createFakeLocale();
+  locale.setLocale(deviceLocale);
+  const services = await renderApp({ household: null }, { locale });
+  await press('I understand', 'checkbox');
+  await press('Get started');
+  return services;
+}
+
+async function openPackStep() {
+  const services = await openHouseholdStep();
+  await press('More adults');
+  await press('Next');
+  await press('Germany', 'radio');
+  await press('Next');
+  return services;
+}
+
+it('does not continue until the disclaimer is acknowledged', async () => {
+  await renderApp({ household: null });
+
+  await press('Get started');
+  await press('Cancel');
+
+  expect(screen.queryByText('Who lives with you?')).toBeNull();
+});
+
+it('requires at least 1 adult', async () => {
+  await openHouseholdStep();
+
+  expect(screen.getByRole('button', { name: 'Fewer adults' })).toBeDisabled();
+});
+
+it('updates the daily need as a pet weight is typed', async () => {
+  await openHouseholdStep();
+
+  await press('Add dog');
+  await typeInto('Dog weight, optional', '30');
+
+  expect(screen.getByText('5.5 L')).toBeOnTheScreen();
+});
+
+it('stays on the household step with a message for an invalid weight', async () => {
+  await openHouseholdStep();
+  await press('Add cat');
+  await typeInto('Cat weight, optional', '-4');
+
+  await press('Next');
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('-4')).toBeOnTheScreen();
+});
+
+it('stores a weight in pounds as kilograms and defaults to US units on a US phone', async () => {
+  const services = await openHouseholdStep({ languageTag: 'en-US', countryCode: 'US' });
+  await press('Add dog');
+  await typeInto('Dog weight, optional', '100');
+
+  await press('Next');
+  await press('Next');
+  await press('Skip for now');
+
+  expect(await readStoredRecords(services)).toMatchObject({
+    household: { region: 'us-general', pets: [{ type: 'dog', weightKg: expect.closeTo(45.359) }] },
+    preferences: { unitSystem: 'us' },
+  });
+});
+
+it("previews the pack with this household's targets", async () => {
+  await openPackStep();
+
+  expect(screen.getByText('112 L')).toBeOnTheScreen();
+});
+
+it('keeps the answers when Android Back returns to an earlier step', async () => {
+  await openPackStep();
+
+  await pressSystemBack();
+  await pressSystemBack();
+
+  expect(screen.getByText('4,000 kcal')).toBeOnTheScreen();
+});
+
+it('stays on the last step and says why when the write fails', async () => {
+  const services = await openPackStep();
+  failWrites(services);
+
+  await press('Use this pack');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+});
+
+it('is not shown again after a relaunch', async () => {
+  const services = await openPackStep();
+  await press('Use this pack');
+
+  await relaunchApp(services);
+
+  expect(screen.getByText('Your household could last')).toBeOnTheScreen();
+});

@@ -1,0 +1,172 @@
+import { screen } from '@testing-library/react-native';
+
+import * as supplyText from '@/domain/supplies/supplyText';
+
+import { buildLargeSupplies } from '../../dev/scenarios/largeSupplies';
+import { buildFoodItem, buildSupplyItem, buildWaterItem, TODAY } from '../support/builders';
+import { advanceTimers, openTab, press, renderApp, typeInto } from '../support/renderApp';
+import { failWrites, readStoredRecords } from '../support/testServices';
+
+const SUPPLIES = [
+  buildWaterItem({ name: 'Tap water', quantity: 22, storageLocation: 'Garage' }),
+  buildFoodItem({ name: 'Beans', quantity: 4, expiresOn: '2027-01-23' }),
+  buildFoodItem({ name: 'Beans', quantity: 8, expiresOn: '2028-06-30' }),
+  buildFoodItem({ name: 'Crackers', quantity: 2, expiresOn: '2027-01-02' }),
+  buildSupplyItem({ name: 'Flashlight', quantity: 1, targetQty: 2 }),
+];
+
+async function openSupplies(supplyItems = SUPPLIES) {
+  const services = await renderApp({ supplyItems });
+  await openTab('Supplies');
+  return services;
+}
+
+function listLineNames() {
+  return screen
+    .queryAllByLabelText(/^Add more /)
+    .map((button) => button.props.accessibilityLabel.replace('Add more ', ''));
+}
+
+it('offers a way to start when there are no supplies', async () => {
+  await openSupplies([]);
+
+  expect(screen.getByRole('button', { name: 'Pick from a list' })).toBeOnTheScreen();
+});
+
+it('shows a line once, with its total and earliest expiry', async () => {
+  await openSupplies();
+
+  expect(screen.getByRole('button', { name: /^Beans/ })).toHaveTextContent(
+    /Expires in 12 days.*12 cans · 0.8 days/,
+  );
+});
+
+it('expands a line to its batches', async () => {
+  await openSupplies();
+
+  await press(/^Beans/);
+
+  expect(screen.getByRole('button', { name: /^8 cans/ })).toHaveTextContent(/June 30, 2028/);
+});
+
+it('marks food without calories as not counted yet', async () => {
+  await openSupplies([buildFoodItem({ kcalPerUnit: null })]);
+
+  expect(screen.getByText('Not counted yet')).toBeOnTheScreen();
+});
+
+describe('finding', () => {
+  it('searches by name', async () => {
+    await openSupplies();
+
+    await typeInto('Search supplies', 'FLASH');
+
+    expect(listLineNames()).toEqual(['Flashlight']);
+  });
+
+  it.each([
+    [/^Expiring/, ['Beans', 'Crackers']],
+    [/^Below target/, ['Flashlight']],
+  ])('filters by %s', async (filterName, expected) => {
+    await openSupplies();
+
+    await press(filterName, 'radio');
+
+    expect(listLineNames()).toEqual(expected);
+  });
+
+  it('filters by storage location', async () => {
+    await openSupplies();
+
+    await press('Location');
+    await press('Garage');
+
+    expect(listLineNames()).toEqual(['Tap water']);
+  });
+
+  it('returns to the whole list from no results', async () => {
+    await openSupplies();
+    await typeInto('Search supplies', 'piano');
+
+    await press('Show all supplies');
+
+    expect(listLineNames()).toHaveLength(4);
+  });
+});
+
+describe('changing quantities', () => {
+  it('adds one with +', async () => {
+    await openSupplies();
+
+    await press('Add more Tap water');
+
+    expect(screen.getByRole('button', { name: /^Tap water/ })).toHaveTextContent(/23 L/);
+  });
+
+  it('undoes −', async () => {
+    await openSupplies();
+    await press('Use some Tap water');
+
+    await press('Undo');
+
+    expect(screen.getByRole('button', { name: /^Tap water/ })).toHaveTextContent(/22 L/);
+  });
+
+  it('reports a failed write', async () => {
+    failWrites(await openSupplies());
+
+    await press('Add more Tap water');
+
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  });
+
+  it('clears expired stock', async () => {
+    await openSupplies();
+    await press(/^Expiring/, 'radio');
+
+    await press('Clear expired Crackers');
+
+    expect(listLineNames()).toEqual(['Beans']);
+  });
+
+  it('clears all expired stock at once', async () => {
+    await openSupplies([...SUPPLIES, buildFoodItem({ name: 'Soup', expiresOn: '2026-05-01' })]);
+    await press(/^Expiring/, 'radio');
+
+    await press('Clear all 2 expired');
+
+    expect(listLineNames()).toEqual(['Beans']);
+  });
+
+  it('replaces expired stock with a new date', async () => {
+    const services = await openSupplies();
+    await press(/^Expiring/, 'radio');
+
+    await press('Replace expired Crackers');
+    await press(/^1 year/);
+
+    expect((await readStoredRecords(services)).supplyItems[3]).toMatchObject({
+      quantity: 2,
+      expiresOn: '2028-01-11',
+    });
+  });
+});
+
+describe('rendering', () => {
+  it('mounts under 100 rows of 5,000 items', async () => {
+    await openSupplies(buildLargeSupplies(5000, TODAY));
+
+    await advanceTimers(2000);
+
+    expect(listLineNames().length).toBeLessThan(100);
+  });
+
+  it('renders only the changed row after +', async () => {
+    await openSupplies();
+    const describeLine = jest.spyOn(supplyText, 'describeLine');
+
+    await press('Add more Beans');
+
+    expect(describeLine.mock.calls.map(([summary]) => summary.head.name)).toEqual(['Beans']);
+  });
+});

@@ -1,0 +1,258 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildFoodItem, buildWaterItem } from '../support/builders';
+import {
+  advanceTimers,
+  openTab,
+  press,
+  pressSystemBack,
+  renderApp,
+  typeInto,
+} from '../support/renderApp';
+import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
+
+const EXPIRY_LABEL = 'Expiry date (optional)';
+
+async function openWaterEditor(records = {}) {
+  const services = await renderApp(records);
+  await press('Add water');
+  await typeInto('Quantity', '44');
+  return services;
+}
+
+async function openItemEditor(item) {
+  const services = await renderApp({ supplyItems: [item] });
+  await openTab('Supplies');
+  await press(new RegExp(`^${item.name}`));
+  return services;
+}
+
+async function saveAndReadItems(services) {
+  await press('Save');
+  return (await readStoredRecords(services)).supplyItems;
+}
+
+describe('adding', () => {
+  it('says what the item adds', async () => {
+    await openWaterEditor({ supplyItems: [buildWaterItem({ quantity: 11 })] });
+
+    expect(screen.getByText('Adds 4.0 days of water: 1.0 → 5.0')).toBeOnTheScreen();
+  });
+
+  it('prefills gallons with US units and stores their liters', async () => {
+    const services = await openWaterEditor({ preferences: buildPreferences({ unitSystem: 'us' }) });
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      { quantity: 44, unit: 'gal', litersPerUnit: 3.785411784 },
+    ]);
+  });
+
+  it('does not carry the liters of a volume unit over to bottles', async () => {
+    await openWaterEditor();
+
+    await press('Unit: L');
+    await press('bottles', 'radio');
+
+    expect(screen.getByText('Not counted yet: add the liters in each')).toBeOnTheScreen();
+  });
+
+  it('clears the liters when the category is not water or food', async () => {
+    const services = await openWaterEditor();
+
+    await press('Hygiene', 'radio');
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      { category: 'hygiene', litersPerUnit: null },
+    ]);
+  });
+
+  it('fills in the rest from a catalog suggestion', async () => {
+    const services = await renderApp();
+    await press('Add food');
+    await typeInto('Name', 'torch');
+
+    await press(/^Flashlight/);
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      { name: 'Flashlight', category: 'light', quantity: 1, catalogKey: 'flashlight' },
+    ]);
+  });
+
+  it('stores the optional fields', async () => {
+    const services = await openWaterEditor();
+
+    await press(/^Target, daily use/);
+    await typeInto('Target', '60');
+    await typeInto('Used each day', '1,5');
+    await typeInto('Storage location', ' Garage ');
+    await typeInto('Note', 'Blue can');
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      {
+        targetQty: 60,
+        hasCustomTarget: true,
+        dailyUse: 1.5,
+        storageLocation: 'Garage',
+        note: 'Blue can',
+      },
+    ]);
+  });
+
+  it('makes one item from a double tap on Save', async () => {
+    const services = await openWaterEditor();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTimers();
+
+    expect((await readStoredRecords(services)).supplyItems).toMatchObject([{ quantity: 44 }]);
+  });
+});
+
+describe('expiry', () => {
+  it('shows a typed date as understood', async () => {
+    await openWaterEditor();
+    await typeInto(EXPIRY_LABEL, '02/2028');
+
+    fireEvent(screen.getByLabelText(EXPIRY_LABEL), 'blur');
+    await advanceTimers();
+
+    expect(screen.getByLabelText(EXPIRY_LABEL)).toHaveDisplayValue('February 29, 2028');
+  });
+
+  it('takes a date from a chip', async () => {
+    const services = await openWaterEditor();
+
+    await press('6 months');
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ expiresOn: '2027-07-11' }]);
+  });
+
+  it('takes a date from the picker', async () => {
+    const services = await openWaterEditor();
+
+    await press('Pick a date');
+    await typeInto('Picker date', '2029-05-04');
+    await press(/done/i);
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ expiresOn: '2029-05-04' }]);
+  });
+});
+
+describe('reading a label', () => {
+  it('works out liters from a multipack', async () => {
+    const services = await openItemEditor(buildWaterItem());
+
+    await press('Read it off the label');
+    await typeInto('Bottles in the pack', '24');
+    await typeInto('Each bottle (mL)', '500');
+    await press('Use this');
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ unit: 'packs', litersPerUnit: 12 }]);
+  });
+
+  it('works out calories from per 100 g and a weight', async () => {
+    await openItemEditor(buildFoodItem());
+
+    await press('Read it off the label');
+    await typeInto('Calories per 100 g', '90');
+    await typeInto('Weight (g)', '420');
+    await press('Use this');
+
+    expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('378');
+  });
+
+  it('works out calories from servings', async () => {
+    await openItemEditor(buildFoodItem());
+
+    await press('Read it off the label');
+    await press('Per serving', 'tab');
+    await typeInto('Calories per serving', '110');
+    await typeInto('Servings in each', '3.5');
+    await press('Use this');
+
+    expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('385');
+  });
+});
+
+describe('bad input', () => {
+  it.each([
+    ['Name', '  ', /Enter a name/],
+    ['Quantity', '1,500', /1500 or 1.5/],
+    ['Quantity', '-1', /0 or more/],
+    [EXPIRY_LABEL, '2/28', /February 2028 or 28 February/],
+  ])('keeps %s %p and shows a message', async (label, text, expectedMessage) => {
+    await openWaterEditor();
+    await typeInto(label, text);
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByLabelText(label).props.value).toBe(text);
+  });
+
+  it('reveals an invalid field that was collapsed', async () => {
+    await openWaterEditor();
+    await press(/^Target, daily use/);
+    await typeInto('Target', 'lots');
+    await press(/^Target, daily use/);
+
+    await press('Save');
+
+    expect(screen.getByDisplayValue('lots')).toBeOnTheScreen();
+  });
+
+  it('keeps the input and says why when the write fails', async () => {
+    failWrites(await openWaterEditor());
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('44');
+  });
+});
+
+describe('closing and deleting', () => {
+  it('asks before Android Back discards edits', async () => {
+    await openWaterEditor();
+
+    await pressSystemBack();
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('44');
+  });
+
+  it('closes without a question when nothing changed', async () => {
+    await openItemEditor(buildFoodItem());
+
+    await press('Close');
+
+    expect(screen.getByRole('heading', { name: 'Supplies' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Delete', 0],
+    ['Cancel', 1],
+  ])('after "%s" in the confirmation has %p items', async (answer, expectedCount) => {
+    const services = await openItemEditor(buildFoodItem());
+
+    await press('Delete supply');
+    await press(answer);
+
+    expect((await readStoredRecords(services)).supplyItems).toHaveLength(expectedCount);
+  });
+
+  it('adds a batch without touching the first', async () => {
+    const services = await openItemEditor(buildFoodItem({ quantity: 2, expiresOn: '2027-06-30' }));
+
+    await press('Add a batch');
+    await typeInto('Quantity', '6');
+    await press('2 years');
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      { quantity: 2, expiresOn: '2027-06-30' },
+      { name: 'Beans', quantity: 6, expiresOn: '2029-01-11' },
+    ]);
+  });
+});
