@@ -7,6 +7,7 @@ import { useStoreSelector } from '@/hooks/useStore';
 import { selectRegion } from '@/redux/selectors/recordSelectors';
 import { showErrorToast } from '@/services/toasts';
 import { spacing } from '@/theme';
+import type { Contact } from '@/types/info';
 
 import { CallButton } from '../info/CallButton';
 import { Button } from '../ui/Button';
@@ -16,6 +17,11 @@ import { Typography } from '../ui/Typography';
 import { OutageSection } from './OutageSection';
 
 const OK_MESSAGE = 'Our power is out, but we’re OK. We’ll be in touch when we can.';
+
+/** Uses no-break spaces in the number, so that it stays on one line. */
+function formatContactSubtitle({ relation, phone }: Contact): string {
+  return [relation, phone.replace(/ /g, '\u00A0')].filter(Boolean).join(' · ');
+}
 
 export function CallSection(): ReactElement {
   const { phone } = useServices();
@@ -51,7 +57,7 @@ export function CallSection(): ReactElement {
           <Fragment key={contact.id}>
             <ListRow
               title={contact.name}
-              subtitle={[contact.relation, contact.phone].filter(Boolean).join(' · ')}
+              subtitle={formatContactSubtitle(contact)}
               action={<CallButton name={contact.name} phone={contact.phone} />}
             />
             <Divider />

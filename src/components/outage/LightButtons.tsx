@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { fixedColors, spacing } from '@/theme';
@@ -9,16 +9,20 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Typography } from '../ui/Typography';
 
+/** Below this window width, the flashlight's icon goes above its label so that both buttons fit. */
+const MIN_WIDTH_FOR_INLINE_ICON = 360;
+
 export function LightButtons(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useDesignTokens();
+  const isIconInline = useWindowDimensions().width >= MIN_WIDTH_FOR_INLINE_ICON;
 
   return (
     <View style={styles.row}>
       <Card
         accessibilityLabel="Flashlight"
         onPress={() => navigation.navigate('ScreenLight', { mode: 'flashlight' })}
-        style={[styles.button, styles.flashlight]}
+        style={[styles.button, styles.flashlight, isIconInline && styles.inlineIcon]}
       >
         <Icon name="flashlight" color={fixedColors.onAmber} size={28} />
         <Typography variant="button" color={fixedColors.onAmber}>
@@ -50,8 +54,8 @@ const styles = StyleSheet.create({
   },
   flashlight: {
     flexGrow: 3,
-    flexDirection: 'row',
     borderColor: fixedColors.amber,
     backgroundColor: fixedColors.amber,
   },
+  inlineIcon: { flexDirection: 'row' },
 });

@@ -11,6 +11,7 @@ async function openStartSheet() {
   return services;
 }
 
+/** `name` must ignore case: React Native's Button uppercases its title on Android. */
 async function pressPickerButton(name) {
   fireEvent.press(within(screen.getByTestId('date-time-picker')).getByRole('button', { name }));
   await advanceTimers();
@@ -19,13 +20,13 @@ async function pressPickerButton(name) {
 async function pickTime(time) {
   await press('Set a time');
   await typeInto('Picker time', time);
-  await pressPickerButton('Done');
+  await pressPickerButton(/done/i);
 }
 
 async function pickDay(date) {
   await press('Set a day');
   await typeInto('Picker date', date);
-  await pressPickerButton('Done');
+  await pressPickerButton(/done/i);
 }
 
 async function expectStoredStart(services, localTime) {
@@ -97,7 +98,7 @@ it('keeps the start when the picker is cancelled', async () => {
   await press('Set a time');
   await typeInto('Picker time', '01:00');
 
-  await pressPickerButton('Cancel');
+  await pressPickerButton(/cancel/i);
 
   await expectStoredStart(services, '2027-01-11T07:00');
 });
