@@ -201,6 +201,18 @@ describe('an open draft', () => {
     expect(await readVaultContents(services)).toEqual(expectedNotes);
   });
 
+  it('closes even when an autosave cannot be undone', async () => {
+    const services = await editSafeNote();
+    await backgroundAppFor(services, 5000);
+    failWrites(services);
+
+    await press('Close');
+    await pressAndWait('Discard');
+
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.queryByText('Edit note')).toBeNull();
+  });
+
   it('reopens after the next unlock when it could not be stored', async () => {
     const services = await editSafeNote();
     failWrites(services);

@@ -54,11 +54,12 @@ export function BackupPassphraseSheet({
         </>
       }
     >
-      <Typography isSecondary>Enter the passphrase that was chosen when it was saved.</Typography>
+      <Typography isSecondary>Enter the passphrase it was saved with.</Typography>
       <PassphraseField
         control={form.control}
         name="passphrase"
         label="Passphrase"
+        autoFocus
         onSubmitEditing={decryption.submit}
       />
     </Sheet>

@@ -12,7 +12,7 @@ type LockedStatus = Exclude<ClosedVaultStatus, 'noDeviceLock' | 'keyInvalidated'
 const PANEL_TEXT: Record<LockedStatus, { title: string; message: string; actionLabel: string }> = {
   locked: {
     title: 'Your vault is locked',
-    message: 'Unlock it with your fingerprint, face or screen lock.',
+    message: 'It opens with the fingerprint, face, PIN or passcode that unlocks this phone.',
     actionLabel: 'Unlock vault',
   },
   authenticating: {
@@ -56,12 +56,12 @@ export function LockedVault({ status, onUnlock }: LockedVaultProps): ReactElemen
       <CardList>
         <ListRow
           title="Encrypted on this phone"
-          subtitle="For policy numbers, codes and other private notes"
+          subtitle="For codes and other private notes"
           leading={<IconCircle icon="key" tint="violet" />}
         />
         <ListRow
           title="Locks by itself"
-          subtitle="When you leave this screen, or after a minute away"
+          subtitle="When you leave, or after a minute away"
           leading={<IconCircle icon="clock" tint="blue" />}
         />
         <ListRow

@@ -57,6 +57,7 @@ export function NoteEditorSheet({ session, draft }: NoteEditorSheetProps): React
           control={form.control}
           name="title"
           label="Title"
+          autoFocus={draft.isNew}
           placeholder="Home insurance"
           returnKeyType="next"
           submitBehavior="submit"

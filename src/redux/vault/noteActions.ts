@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/domain/errors';
 import type { DecryptedNote, NoteContent } from '@/domain/vaultNotes';
+import { showErrorToast } from '@/services/toasts';
 
 import type { StoreDispatch } from '../store';
 import { deleteVaultNote, listVaultNotes } from '../thunks/vaultThunks';
@@ -34,7 +35,8 @@ export function createNoteActions(store: VaultStore, dispatch: StoreDispatch): N
       store.updateUnlockedState({ draft: createNoteDraft(dispatch, note) });
     },
     saveDraft: (draft, content) => writeNotes((key) => draft.save(key, content)),
-    discardDraft: (draft) => writeNotes(draft.discard),
+    // The editor closes even when an autosave cannot be undone, or it would have no way out.
+    discardDraft: (draft) => writeNotes((key) => draft.discard(key).catch(showErrorToast)),
     deleteDraft: (draft) => writeNotes(draft.deleteNote),
     deleteNote: (id) => writeNotes(() => dispatch(deleteVaultNote(id))),
   };

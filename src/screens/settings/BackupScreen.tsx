@@ -20,7 +20,7 @@ export function BackupScreen(): ReactElement {
       <Card style={styles.restoreCard}>
         <ListRow
           title="From a backup file"
-          subtitle="You see what it holds before it replaces anything."
+          subtitle="See what it holds, then decide"
           leading={<IconCircle icon="import" tint="teal" />}
         />
         <RestoreBackupButton variant="outline" />

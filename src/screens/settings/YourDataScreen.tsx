@@ -44,7 +44,7 @@ const SECTIONS: Section[] = [
       {
         icon: 'mail',
         title: 'The weekly digest',
-        text: 'Five lines that you read first go, with your email address, through the Tideover mail relay. They hold no names, contacts or medical data.',
+        text: 'Five lines, with no names, contacts or medical data. Once you approve them, they go with your email address to the Tideover mail server.',
       },
       {
         icon: 'backup',

@@ -8,7 +8,7 @@ const NOTES = [
   ['Home insurance', 'Policy HX-5521\nClaims line 555 0190\nRenews in June'],
 ];
 const LONG_TITLE =
-  'Instructions for the emergency shutoff valves in the basement and the garden shed';
+  'Instructions for the emergency shutoff valves in the basement and the large barn';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -44,7 +44,7 @@ const PREPARE_STEPS: Record<string, ScreenState['prepare']> = {
   failed: (page) => unlockVault(page, 'failed'),
   empty: unlockVault,
   filled: addNotes,
-  'long-title': (page) => addNotes(page, [[LONG_TITLE.slice(0, 80), '']]),
+  'long-title': (page) => addNotes(page, [[LONG_TITLE, '']]),
   async 'no-device-lock'(page) {
     await page.evaluate(() => window.previewServices.authentication.setDeviceLock(false));
     await openVault(page);
