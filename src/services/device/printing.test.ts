@@ -7,7 +7,10 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 it('prints the HTML without writing a file', async () => {
   await printing.printHtml('<p>Plan</p>');
 
-  expect(printAsync).toHaveBeenLastCalledWith({ html: '<p>Plan</p>' });
+  expect(printAsync).toHaveBeenLastCalledWith({
+    html: '<p>Plan</p>',
+    margins: { top: 40, bottom: 40, left: 0, right: 0 },
+  });
 });
 
 it('resolves when the user closes the dialog', async () => {
