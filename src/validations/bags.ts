@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { BAG_TEMPLATE_KEYS, type BagItem, type GoBag } from '@/types/bags';
 
-import { amountSchema, nameSchema, timestampSchema } from './fields';
+import { amountSchema, createNumberField, nameSchema, timestampSchema } from './fields';
 
 /** Validates stored values, as in a backup. */
 export const goBagSchema = z.object({
@@ -19,3 +19,14 @@ export const bagItemSchema = z.object({
   packed: z.boolean(),
   sort: z.int(),
 }) satisfies z.ZodType<Omit<BagItem, 'id'>>;
+
+export const bagNameFormSchema = goBagSchema.pick({ name: true });
+
+export function createBagItemFormSchema(
+  languageTag: string,
+): z.ZodType<Pick<BagItem, 'name' | 'qty'>, { name: string; qty: string }> {
+  return z.object({
+    name: bagItemSchema.shape.name,
+    qty: createNumberField(languageTag, bagItemSchema.shape.qty),
+  });
+}

@@ -1,0 +1,239 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { buildBagItem, buildGoBag } from '../support/builders';
+import {
+  advanceTimers,
+  openTab,
+  press,
+  pressSystemBack,
+  renderApp,
+  typeInto,
+} from '../support/renderApp';
+import { failWrites, readStoredRecords } from '../support/testServices';
+
+const bag = buildGoBag();
+const items = [
+  buildBagItem({ bagId: bag.id, name: 'Map' }),
+  buildBagItem({ bagId: bag.id, name: 'Radio', packed: true }),
+  buildBagItem({ bagId: bag.id, name: 'Rope' }),
+];
+
+async function openBag(bagItems = items) {
+  const services = await renderApp({ goBags: [bag], bagItems });
+  await openTab('Go-bags');
+  await press(/Hall bag/);
+  return services;
+}
+
+function getCheckbox(name) {
+  return screen.getByRole('checkbox', { name });
+}
+
+function listItemNames() {
+  return screen
+    .getAllByRole('checkbox')
+    .map((row) => within(row).getAllByText(/./)[0].props.children);
+}
+
+/** Blocks every statement until the returned function is called. */
+function suspendDatabase({ database }) {
+  const { executeQuery } = database;
+  let resolveSuspension;
+  const suspension = new Promise((resolve) => (resolveSuspension = resolve));
+  database.executeQuery = (...args) => suspension.then(() => executeQuery(...args));
+  return () => act(async () => resolveSuspension());
+}
+
+describe('packing', () => {
+  it('stores a packed item', async () => {
+    const services = await openBag();
+
+    await press('Map', 'checkbox');
+
+    expect((await readStoredRecords(services)).bagItems[0].packed).toBe(true);
+  });
+
+  it('checks the row before the write commits', async () => {
+    const resumeDatabase = suspendDatabase(await openBag());
+
+    await press('Map', 'checkbox');
+
+    expect(getCheckbox('Map')).toBeChecked();
+    await resumeDatabase();
+  });
+
+  it('re-renders only the pressed row', async () => {
+    await openBag();
+    // A host element gets a new props object on each render.
+    const listRowProps = () => screen.getAllByRole('checkbox').map((row) => row.props);
+    const previousProps = listRowProps();
+
+    await press('Map', 'checkbox');
+
+    const renderedRows = listRowProps().map((props, index) => props !== previousProps[index]);
+    expect(renderedRows).toEqual([true, false, false]);
+  });
+
+  it('ends unchecked after two presses during one write', async () => {
+    const resumeDatabase = suspendDatabase(await openBag());
+
+    await press('Map', 'checkbox');
+    await press('Map', 'checkbox');
+    await resumeDatabase();
+    await advanceTimers();
+
+    expect(getCheckbox('Map')).not.toBeChecked();
+  });
+
+  it('unchecks the row and says why when the write fails', async () => {
+    failWrites(await openBag());
+
+    await press('Map', 'checkbox');
+
+    expect(getCheckbox('Map')).not.toBeChecked();
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  });
+
+  it('unpacks all items', async () => {
+    await openBag();
+
+    await press('Bag options');
+    await press(/Unpack all/);
+
+    expect(screen.getByText('0 of 3 packed')).toBeOnTheScreen();
+  });
+
+  it('repacks only the previously packed items on Undo', async () => {
+    const services = await openBag();
+    await press('Bag options');
+    await press(/Unpack all/);
+
+    await press('Undo');
+
+    expect((await readStoredRecords(services)).bagItems).toEqual(items);
+  });
+});
+
+describe('items', () => {
+  it('shows the empty state without items', async () => {
+    await openBag([]);
+
+    expect(screen.getByText('Nothing on the list yet')).toBeOnTheScreen();
+  });
+
+  it('adds an item at the end', async () => {
+    await openBag();
+
+    await press('Add item');
+    await typeInto('Name', 'Gloves');
+    await press('Save');
+
+    expect(listItemNames()).toEqual(['Map', 'Radio', 'Rope', 'Gloves']);
+  });
+
+  it('edits the quantity of an item', async () => {
+    await openBag();
+    await press('Options for Rope');
+    await press('Edit');
+
+    await typeInto('Quantity', '2');
+    await press('Save');
+
+    expect(getCheckbox(/Rope/)).toHaveTextContent('Rope× 2');
+  });
+
+  it('refuses a fractional quantity at the field', async () => {
+    await openBag();
+    await press('Add item');
+
+    await typeInto('Quantity', '1.5');
+    await press('Save');
+
+    expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
+  });
+
+  it('deletes an item', async () => {
+    await openBag();
+
+    await press('Options for Radio');
+    await press('Delete');
+
+    expect(listItemNames()).toEqual(['Map', 'Rope']);
+  });
+
+  it('restores a deleted item on Undo', async () => {
+    const services = await openBag();
+    await press('Options for Radio');
+    await press('Delete');
+
+    await press('Undo');
+
+    expect((await readStoredRecords(services)).bagItems).toEqual(items);
+  });
+});
+
+describe('ordering', () => {
+  it.each([
+    ['Move up', ['Radio', 'Map', 'Rope']],
+    ['Move down', ['Map', 'Rope', 'Radio']],
+  ])('applies "%s" from the menu', async (action, expectedNames) => {
+    await openBag();
+
+    await press('Options for Radio');
+    await press(action);
+
+    expect(listItemNames()).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['Move up', 'Map'],
+    ['Move down', 'Rope'],
+  ])('omits "%s" at the end of the list', async (action, name) => {
+    await openBag();
+
+    await press(`Options for ${name}`);
+
+    expect(screen.queryByRole('button', { name: action })).toBeNull();
+  });
+});
+
+describe('bag', () => {
+  it('renames the bag', async () => {
+    await openBag();
+    await press('Bag options');
+    await press('Rename');
+
+    await typeInto('Name', 'Porch bag');
+    await press('Save');
+
+    expect(screen.getByRole('heading', { name: 'Porch bag' })).toBeOnTheScreen();
+  });
+
+  it('returns to the list after the bag is deleted', async () => {
+    await openBag();
+    await press('Bag options');
+
+    await press('Delete bag');
+    await press('Delete');
+
+    expect(screen.getByText('Ready to leave in minutes')).toBeOnTheScreen();
+  });
+
+  it('keeps the bag when the deletion is canceled', async () => {
+    const services = await openBag();
+    await press('Bag options');
+
+    await press('Delete bag');
+    await press('Cancel');
+
+    expect((await readStoredRecords(services)).goBags).toEqual([bag]);
+  });
+
+  it('returns to the list on Android Back', async () => {
+    await openBag();
+
+    await pressSystemBack();
+
+    expect(screen.getByRole('heading', { name: 'Go-bags' })).toBeOnTheScreen();
+  });
+});
