@@ -3,7 +3,7 @@ import type { Snapshot } from '@/types/snapshot';
 
 import { TARGET_DAYS } from './needs';
 import { POWER_GOAL_HOURS } from './power';
-import { roundTo } from './rounding';
+import { floorTo, roundTo } from './rounding';
 
 export interface ReadinessInputs {
   overallDays: number;
@@ -14,7 +14,11 @@ export interface ReadinessInputs {
 
 export const MAX_READINESS_POINTS = { supplies: 40, bags: 30, power: 15, info: 15 } as const;
 
-export type ReadinessPoints = Record<keyof typeof MAX_READINESS_POINTS, number>;
+/** In display order, which also breaks ties. */
+export const READINESS_PARTS = ['supplies', 'bags', 'power', 'info'] as const;
+export type ReadinessPart = (typeof READINESS_PARTS)[number];
+
+export type ReadinessPoints = Record<ReadinessPart, number>;
 
 /** Which of the four parts of the Info Hub exist. */
 export interface InfoStatus {
@@ -59,4 +63,32 @@ export function calculateReadinessPoints(inputs: ReadinessInputs): ReadinessPoin
 export function calculateReadinessScore(inputs: ReadinessInputs): number {
   const { supplies, bags, power, info } = calculateReadinessPoints(inputs);
   return roundTo(supplies + bags + power + info);
+}
+
+/** Whole points for each part that add up to the score, by the largest remainder method. */
+export function apportionReadinessPoints(inputs: ReadinessInputs): ReadinessPoints {
+  const exactPoints = calculateReadinessPoints(inputs);
+  const getRemainder = (part: ReadinessPart): number =>
+    exactPoints[part] - floorTo(exactPoints[part]);
+  const flooredTotal = READINESS_PARTS.reduce((sum, part) => sum + floorTo(exactPoints[part]), 0);
+  const roundedUpParts = [...READINESS_PARTS]
+    .sort((first, second) => getRemainder(second) - getRemainder(first))
+    .slice(0, calculateReadinessScore(inputs) - flooredTotal);
+
+  const points = { ...exactPoints };
+  for (const part of READINESS_PARTS) {
+    points[part] = floorTo(exactPoints[part]) + (roundedUpParts.includes(part) ? 1 : 0);
+  }
+  return points;
+}
+
+/** The part with the most points still to earn. Null when every part is complete. */
+export function findLargestShortfall(
+  points: ReadinessPoints,
+): { part: ReadinessPart; missingPoints: number } | null {
+  const [largest] = READINESS_PARTS.map((part) => ({
+    part,
+    missingPoints: MAX_READINESS_POINTS[part] - points[part],
+  })).sort((first, second) => second.missingPoints - first.missingPoints);
+  return largest && largest.missingPoints > 0 ? largest : null;
 }
