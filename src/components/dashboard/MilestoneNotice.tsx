@@ -14,9 +14,9 @@ import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
 
 const MESSAGES: Record<GoalDays, string> = {
-  3: 'Everyone at home has three days of water and food. That is a good start.',
-  7: 'Everyone at home has a full week of water and food.',
-  14: 'Everyone at home has two weeks of water and food. From here, just keep it fresh.',
+  3: 'Water and food for everyone. A good start.',
+  7: 'A full week of water and food for everyone.',
+  14: 'Two weeks of water and food for everyone. From here, just keep it fresh.',
 };
 
 /** Acknowledges a runway of 3, 7 or 14 days until it is dismissed. */

@@ -50,7 +50,9 @@ export function CatalogFilters({
           onChangeFilter(nextFilter);
         }}
       />
-      <Typography variant="caption">Tap + for a package, or a name to type an amount.</Typography>
+      <Typography variant="caption">
+        Tap + to add a package. Tap a name to type an amount.
+      </Typography>
     </View>
   );
 }

@@ -40,7 +40,11 @@ export function RunwayPreview({ additions }: { additions: readonly SupplyFields[
     <View
       accessible
       aria-live="polite"
-      style={[styles.panel, !isNarrow && styles.columns, { backgroundColor: colors.panel }]}
+      style={[
+        styles.panel,
+        !isNarrow && styles.columns,
+        { backgroundColor: colors.surface, borderColor: colors.inputBorder },
+      ]}
     >
       {MEASURES.map(({ category, field }) => {
         const color = colors.tints[CATEGORY_APPEARANCE[category].tint].foreground;
@@ -66,7 +70,7 @@ export function RunwayPreview({ additions }: { additions: readonly SupplyFields[
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.md, borderRadius: radii.card },
+  panel: { padding: spacing.md, borderRadius: radii.card, borderWidth: 1 },
   columns: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },

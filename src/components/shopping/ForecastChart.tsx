@@ -51,6 +51,14 @@ export function ForecastChart({ forecast }: { forecast: Forecast }): ReactElemen
               ))}
               <Path d={food.path} stroke={amber.foreground} {...LINE_PROPS} />
               <Path d={water.path} stroke={blue.foreground} {...LINE_PROPS} />
+              {/* Keeps the food line visible where the water line covers it. */}
+              <Path
+                d={food.path}
+                stroke={amber.foreground}
+                fill="none"
+                strokeWidth={2}
+                strokeDasharray="6 6"
+              />
             </G>
           </Svg>
         </View>
