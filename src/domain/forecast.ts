@@ -6,10 +6,10 @@ import type { Formatter } from './formatter';
 import type { WaterAndEnergy } from './needs';
 import { convertStockToRunway, sumStock, type CountedItem, type Runway } from './runway';
 
-export const FORECAST_MONTHS = 12;
+const FORECAST_MONTHS = 12;
 
 /** A fall in the runway. `runway` applies from the day after `expiresOn`. */
-export interface ForecastDrop {
+interface ForecastDrop {
   expiresOn: CalendarDate;
   runway: Runway;
 }

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { waitUntilIdle } from '../../e2e/support/pageActions';
 import type { ScreenState } from '../screenStates';
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
@@ -31,6 +32,7 @@ export const states: ScreenState[] = [
     prepare: async (page) => {
       await openQuickAdd(page);
       await clickButton(page, /^Bottled water.*selected$/);
+      await waitUntilIdle(page);
       await page.getByLabel('Quantity', { exact: true }).fill('20');
     },
   },
