@@ -42,7 +42,8 @@ function useDarkRootBackgroundWhile(isEnabled: boolean): void {
     if (!isEnabled) return;
     applyRootBackground(true);
     return () => applyRootBackground(false);
-  }, [isEnabled]);
+    // SystemThemeProvider resets the root background whenever `colors` changes.
+  }, [isEnabled, colors]);
 }
 
 /**

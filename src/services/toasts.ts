@@ -20,3 +20,7 @@ export function showErrorToast(error: unknown, fallbackMessage?: string): void {
   const text1 = describeError(error, fallbackMessage);
   Toast.show({ type: 'error', text1, visibilityTime: LONG_DURATION_MS, props: {} });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DesignTokensContext } from '@/hooks/useDesignTokens';
@@ -11,7 +11,8 @@ export function SystemThemeProvider({ children }: { children: ReactNode }): Reac
   const { systemUi } = useServices();
 
   // Android keeps the root background across launches, including Outage Mode's after a kill.
-  useEffect(() => {
+  // A layout effect runs before Outage Mode's own effect, which can then override the color.
+  useLayoutEffect(() => {
     // Every screen draws its own background, so a failure has no lasting effect.
     systemUi.setRootBackground(tokens.colors.background).catch(() => undefined);
   }, [systemUi, tokens]);

@@ -3,8 +3,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { DesignTokensContext, useDesignTokens } from '@/hooks/useDesignTokens';
+import { useStoreSelector } from '@/hooks/useStore';
+import { selectOpenOutage } from '@/redux/selectors/outageSelectors';
 import type { ToastAction } from '@/services/toasts';
-import { darkTokens, fixedColors, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@/theme';
+import { darkTokens, fixedColors, outageTokens, radii, shadows, spacing } from '@/theme';
 
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -16,6 +19,7 @@ const BOTTOM_CLEARANCE = 84;
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
 function ToastCard({ type, text1 = '', props: { action }, hide }: ToastParams): ReactElement {
+  const { touchSize } = useDesignTokens();
   const isError = type === 'error';
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1]);
@@ -35,7 +39,7 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastParams): 
             hide();
             action.onPress();
           }}
-          style={styles.action}
+          style={[styles.action, { minHeight: touchSize, minWidth: touchSize }]}
         >
           <Typography variant="button" color={fixedColors.water}>
             {action.label}
@@ -54,12 +58,16 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isOutageOpen = useStoreSelector((state) => selectOpenOutage(state) !== undefined);
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
+    <DesignTokensContext value={isOutageOpen ? outageTokens : darkTokens}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+      />
+    </DesignTokensContext>
   );
 }
 
@@ -78,5 +86,5 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.night,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  action: { justifyContent: 'center' },
 });

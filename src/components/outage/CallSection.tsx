@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { orderBySort } from '@/domain/ordering';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/hooks/useStore';
+import { selectOrderedContacts } from '@/redux/selectors/infoSelectors';
 import { selectRegion } from '@/redux/selectors/recordSelectors';
 import { showErrorToast } from '@/services/toasts';
 import { spacing } from '@/theme';
@@ -26,7 +26,7 @@ function formatContactSubtitle({ relation, phone }: Contact): string {
 export function CallSection(): ReactElement {
   const { phone } = useServices();
   const { emergencyNumbers } = useStoreSelector(selectRegion);
-  const contacts = useStoreSelector((state) => state.records.contacts);
+  const contacts = useStoreSelector(selectOrderedContacts);
 
   function composeOkMessage(): void {
     phone
@@ -53,7 +53,7 @@ export function CallSection(): ReactElement {
             <Divider />
           </Fragment>
         ))}
-        {orderBySort(contacts).map((contact) => (
+        {contacts.map((contact) => (
           <Fragment key={contact.id}>
             <ListRow
               title={contact.name}

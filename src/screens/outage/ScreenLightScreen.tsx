@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 
 import { Typography } from '@/components/ui/Typography';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useBrightnessOverride } from '@/hooks/useBrightnessOverride';
+import { hideToast } from '@/services/toasts';
 import { fixedColors, spacing } from '@/theme';
 import type { RouteParamList } from '@/types/navigation';
 
@@ -28,7 +28,7 @@ export function ScreenLightScreen(): ReactElement {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  useEffect(() => Toast.hide(), []);
+  useEffect(hideToast, []);
   useBrightnessOverride(level);
   useBackHandler(turnOffLight, isFocused);
 
