@@ -1,6 +1,7 @@
 import { EMPTY_SNAPSHOT } from '@/database/snapshot';
-import { commitChanges } from '@/redux/commitChanges';
 import { selectIsPromptDue } from '@/redux/selectors/digestSelectors';
+import { restoreBackup } from '@/redux/thunks/backupThunks';
+import { deleteAllData } from '@/redux/thunks/deletionThunks';
 import {
   deliverQueuedDigest,
   disableDigest,
@@ -164,6 +165,7 @@ describe('the queued digest', () => {
   it.each([
     ['disabling', disableDigest()],
     ['a new address', enableDigest({ email: 'kim@example.com', weekday: 0 })],
+    ['"Delete all data"', deleteAllData()],
   ])('is dropped by %s', async (_cause, thunk) => {
     const { services, store } = await launchWithQueue();
 
@@ -197,13 +199,8 @@ describe('the queued digest', () => {
 it.each([
   ['disabling', disableDigest()],
   ['a new approval', queueDigest(DIGEST_BODY)],
-  ['deleting every record', commitChanges((unit) => unit.replaceSnapshot(EMPTY_SNAPSHOT))],
-  [
-    'replacing every record',
-    commitChanges((unit) =>
-      unit.replaceSnapshot({ ...EMPTY_SNAPSHOT, household: buildHousehold() }),
-    ),
-  ],
+  ['"Delete all data"', deleteAllData()],
+  ['a restore', restoreBackup({ tables: { ...EMPTY_SNAPSHOT, household: buildHousehold() } })],
 ])('a request that completes after %s writes nothing', async (_cause, thunk) => {
   const { services, store } = await launchWithQueue();
   const completeRequest = await startRequest(services, store);

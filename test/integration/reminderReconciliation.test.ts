@@ -2,12 +2,13 @@ import * as fc from 'fast-check';
 
 import { EMPTY_SNAPSHOT } from '@/database/snapshot';
 import { addCalendarDays } from '@/domain/calendar';
-import { commitChanges } from '@/redux/commitChanges';
+import { restoreBackup } from '@/redux/thunks/backupThunks';
+import { deleteAllData } from '@/redux/thunks/deletionThunks';
 import { updatePreferences } from '@/redux/thunks/preferenceThunks';
 import { createReminderReconciler } from '@/redux/thunks/reminderThunks';
 import { addSupplies, increaseQuantity } from '@/redux/thunks/supplyThunks';
 
-import { buildFoodItem, TODAY } from '../support/builders';
+import { buildFoodItem, buildHousehold, TODAY } from '../support/builders';
 import { buildDigestSettings } from '../support/digestBuilders';
 import {
   buildPreferences,
@@ -106,15 +107,26 @@ it('schedules no digest prompt in a build without a relay URL', async () => {
   expect(services.notifications.scheduled.map(({ kind }) => kind)).toEqual(['expiry']);
 });
 
-it('leaves nothing behind when it finishes after every record was deleted', async () => {
+it('leaves nothing behind when it finishes after "Delete all data"', async () => {
   const { services, store, reconcileReminders } = await launchWithReminders();
   const reconciliation = reconcileReminders();
 
-  await store.dispatch(commitChanges((unit) => unit.replaceSnapshot(EMPTY_SNAPSHOT)));
+  await store.dispatch(deleteAllData());
   await reconciliation;
 
   expect(services.notifications.scheduled).toEqual([]);
   expect(await readStoredRecords(services)).toEqual(EMPTY_SNAPSHOT);
+});
+
+it('schedules nothing for the replaced items when it finishes after a restore', async () => {
+  const { services, store, reconcileReminders } = await launchWithReminders();
+  const tables = { ...EMPTY_SNAPSHOT, household: buildHousehold() };
+  const reconciliation = reconcileReminders();
+
+  await store.dispatch(restoreBackup({ tables }));
+  await reconciliation;
+
+  expect(services.notifications.scheduled).toEqual([]);
 });
 
 it('puts no user-typed text in a notification', async () => {

@@ -36,7 +36,7 @@ it('sends after approval', async () => {
 it('sends nothing when skipped', async () => {
   const services = await renderApp(DUE_TODAY);
 
-  await press('Skip this week');
+  await press('Skip');
 
   expect(queryPrompt()).toBeNull();
   expect(services.digestSender.requests).toEqual([]);
@@ -94,6 +94,24 @@ it('does not interrupt an open outage', async () => {
   await renderApp({ ...DUE_TODAY, outages: [buildOutage()] });
 
   expect(queryPrompt()).toBeNull();
+});
+
+it('does not interrupt the flashlight when the weekday begins', async () => {
+  const services = await renderApp({ ...DUE_TOMORROW, outages: [buildOutage()] });
+  await press('Flashlight');
+  services.clock.advanceBy(DAY_MS);
+
+  await advanceTime(services, 60_000);
+
+  expect(queryPrompt()).toBeNull();
+});
+
+it('appears after the outage has ended', async () => {
+  await renderApp({ ...DUE_TODAY, outages: [buildOutage()] });
+
+  await press('End outage');
+
+  expect(queryPrompt()).toBeOnTheScreen();
 });
 
 it('does not appear in a build without a relay URL', async () => {

@@ -8,6 +8,7 @@ import { queueDigest } from '@/redux/thunks/digestThunks';
 import { showToast } from '@/services/toasts';
 
 import { FieldError } from '../form/FieldError';
+import { FieldRow } from '../form/FieldRow';
 import { Sheet } from '../layout/Sheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -45,13 +46,15 @@ export function DigestApprovalSheet({
       footer={
         <>
           <FieldError message={approval.errorMessage} />
-          <Button
-            label="Send"
-            icon="send"
-            isBusy={approval.isSubmitting}
-            onPress={approval.submit}
-          />
-          <Button label={cancelLabel} variant="ghost" onPress={onClose} />
+          <FieldRow>
+            <Button label={cancelLabel} variant="outline" onPress={onClose} />
+            <Button
+              label="Send"
+              icon="send"
+              isBusy={approval.isSubmitting}
+              onPress={approval.submit}
+            />
+          </FieldRow>
         </>
       }
     >

@@ -37,7 +37,7 @@ export function DigestCoordinator(): ReactElement | null {
   return (
     <DigestApprovalSheet
       title="Your weekly digest is ready"
-      cancelLabel="Skip this week"
+      cancelLabel="Skip"
       onClose={() => setIsPromptOpen(false)}
     />
   );

@@ -9,6 +9,7 @@ import { updatePreferences } from '@/redux/thunks/preferenceThunks';
 import { showToast } from '@/services/toasts';
 
 import { FieldError } from '../form/FieldError';
+import { FieldRow } from '../form/FieldRow';
 import { Sheet } from '../layout/Sheet';
 import { Button } from '../ui/Button';
 import { IconCircle } from '../ui/IconCircle';
@@ -42,23 +43,22 @@ export function ReminderOfferSheet({ onClose }: { onClose: () => void }): ReactE
 
   return (
     <Sheet
-      title="Want a reminder before it expires?"
+      title="Want reminders?"
       isCompact
       onClose={declineOffer}
       footer={
         <>
           <FieldError message={acceptance.errorMessage} />
-          <Button
-            label="Turn on reminders"
-            isBusy={acceptance.isSubmitting}
-            onPress={acceptance.submit}
-          />
-          <Button label="No thanks" variant="ghost" onPress={declineOffer} />
+          <FieldRow>
+            <Button label="No thanks" variant="outline" onPress={declineOffer} />
+            <Button label="Turn on" isBusy={acceptance.isSubmitting} onPress={acceptance.submit} />
+          </FieldRow>
         </>
       }
     >
       <Typography isSecondary>
-        Never more than one notification a week. You can change this in Settings.
+        Tideover can tell you before supplies expire. Never more than one notification a week, and
+        you can change it in Settings.
       </Typography>
       <View>
         {[REMINDER_APPEARANCE.expiry, REMINDER_APPEARANCE.nudge].map((appearance) => (

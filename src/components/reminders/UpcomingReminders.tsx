@@ -36,7 +36,7 @@ export function UpcomingReminders(): ReactElement {
         {reminders.length === 0 && (
           <ListRow
             title="Nothing scheduled"
-            subtitle="Your next reminders will appear here."
+            subtitle="Reminders that are turned on and allowed appear here."
             leading={<IconCircle icon="bellOff" tint="neutral" />}
           />
         )}

@@ -13,7 +13,7 @@ const NUDGE_MESSAGES = [
   'A good day to top up a power bank or try a flashlight.',
   'Take a quick look at your contacts and your household plan.',
 ];
-const DIGEST_MESSAGE = 'Read it over, then choose whether to send it.';
+const DIGEST_MESSAGE = 'Read your summary and choose whether to send it.';
 /** Any date before every reminder. The week number from it selects the nudge message. */
 const ROTATION_START_DATE = '1970-01-01';
 

@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { waitUntilIdle } from './pageActions';
+
 export const DIGEST_EMAIL = 'sam@example.com';
 
 async function openSettingsRow(page: Page, name: RegExp): Promise<void> {
@@ -15,13 +17,19 @@ export function openDigestSettings(page: Page): Promise<void> {
   return openSettingsRow(page, /^Weekly digest/);
 }
 
+export async function openDigestSetup(page: Page): Promise<void> {
+  await openDigestSettings(page);
+  await page.getByRole('switch', { name: 'Weekly digest' }).click();
+  // Focusing a field while the sheet slides in makes the browser scroll the sheet's container.
+  await waitUntilIdle(page);
+}
+
 /** Starts on the Dashboard and ends on the digest settings. */
 export async function enableDigest(
   page: Page,
   { email = DIGEST_EMAIL, weekdayName = 'Sunday' } = {},
 ): Promise<void> {
-  await openDigestSettings(page);
-  await page.getByRole('switch', { name: 'Weekly digest' }).click();
+  await openDigestSetup(page);
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('radio', { name: weekdayName }).click();
   await page.getByRole('button', { name: 'Turn on' }).click();

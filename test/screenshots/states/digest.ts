@@ -3,11 +3,14 @@ import type { Page } from 'playwright-core';
 import {
   enableDigest,
   openDigestSettings,
+  openDigestSetup,
   openReminderSettings,
   sendTestDigest,
 } from '../../e2e/support/digestActions';
+import { waitUntilIdle } from '../../e2e/support/pageActions';
 import type { ScreenState } from '../screenStates';
 
+const TOAST_DURATION_MS = 3000;
 const LONG_EMAIL = 'alexandria.montgomery-featherstonehaugh.household@postoffice.example.com';
 
 async function enableReminders(page: Page): Promise<void> {
@@ -18,7 +21,7 @@ async function enableReminders(page: Page): Promise<void> {
 
 async function waitForToastToHide(page: Page, message: string): Promise<void> {
   await page.getByText(message).waitFor();
-  await page.waitForTimeout(3000);
+  await page.waitForTimeout(TOAST_DURATION_MS);
 }
 
 export const states: ScreenState[] = [
@@ -48,14 +51,28 @@ export const states: ScreenState[] = [
       await page.getByRole('button', { name: /^Reminders/ }).click();
     },
   },
+  {
+    name: 'reminders-offer',
+    scenario: 'empty',
+    prepare: async (page) => {
+      await page.getByRole('tab', { name: 'Supplies' }).click();
+      await page.getByRole('button', { name: 'Add a supply' }).click();
+      await waitUntilIdle(page);
+      await page.getByRole('textbox', { name: 'Name' }).fill('Soup');
+      await page.getByRole('textbox', { name: 'Quantity' }).fill('6');
+      await page.getByRole('textbox', { name: 'Expiry date' }).fill('2028-02');
+      await page.getByRole('button', { name: 'Save', exact: true }).click();
+      await page.getByText('Want reminders?').waitFor();
+      await page.waitForTimeout(TOAST_DURATION_MS);
+    },
+  },
   { name: 'digest-off', scenario: 'family', prepare: openDigestSettings },
   { name: 'digest-not-set-up', scenario: 'family', relay: 'none', prepare: openDigestSettings },
   {
     name: 'digest-setup-error',
     scenario: 'family',
     prepare: async (page) => {
-      await openDigestSettings(page);
-      await page.getByRole('switch', { name: 'Weekly digest' }).click();
+      await openDigestSetup(page);
       await page.getByLabel('Email address').fill('sam@example');
       await page.getByRole('button', { name: 'Turn on' }).click();
     },
