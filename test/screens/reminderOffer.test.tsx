@@ -39,7 +39,7 @@ async function openOffer() {
 async function buildBackupFile(records) {
   const services = await createSeededServices(records);
   await (await launchStore(services)).dispatch(exportBackup(null));
-  return buildPickedFile('backup.json', services.files.savedFiles[0].content);
+  return buildPickedFile('backup.json', services.files.savedFiles[0].text);
 }
 
 it('appears after the first item with an expiry date, before asking for permission', async () => {

@@ -101,6 +101,7 @@ export const states: ScreenState[] = [
     scenario: 'family',
     prepare: async (page) => {
       await enableDigest(page, { email: LONG_EMAIL });
+      await waitForToastToHide(page, 'Weekly digest is on');
       await page.evaluate(() => window.previewServices.network.setConnected(false));
       await page.getByRole('button', { name: 'Send a test' }).click();
     },
