@@ -59,7 +59,6 @@ export function BackupPassphraseSheet({
         control={form.control}
         name="passphrase"
         label="Passphrase"
-        autoFocus
         onSubmitEditing={decryption.submit}
       />
     </Sheet>

@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 const DELETE_CONFIRMATION: Confirmation = {
   title: 'Delete all data?',
   message:
-    'Your household, supplies, go-bags, contacts, medical cards and vault notes are erased from this phone, along with everything else in Tideover. This cannot be undone. Backup files that you saved are not touched.',
+    'Everything in Tideover is erased from this phone, including medical cards and vault notes. This cannot be undone. Backup files that you saved are kept.',
   confirmLabel: 'Delete everything',
   isDestructive: true,
 };

@@ -32,7 +32,6 @@ export function NewPassphraseSheet({ onClose }: { onClose: () => void }): ReactE
         control={form.control}
         name="passphrase"
         label="Passphrase"
-        autoFocus
         hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. Four unrelated words work well.`}
         returnKeyType="next"
         submitBehavior="submit"

@@ -49,7 +49,6 @@ export function UnlockedVault({
             illustration="note"
             title="No notes yet"
             message="Keep policy numbers, door codes and where the spare key is."
-            action={{ label: 'Add your first note', onPress: () => session.openDraft(null) }}
           />
         </>
       ) : (

@@ -30,11 +30,11 @@ export function VaultScreen(): ReactElement {
     <DetailScreen
       title="Vault"
       footer={
-        hasNotes && (
+        state.status === 'unlocked' && (
           <Button
-            label="Add note"
+            label={hasNotes ? 'Add note' : 'Add your first note'}
             icon="add"
-            variant="outline"
+            variant={hasNotes ? 'outline' : 'filled'}
             onPress={() => session.openDraft(null)}
           />
         )
