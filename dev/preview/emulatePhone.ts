@@ -23,6 +23,16 @@ export function emulatePhone(fontScale: number): void {
     });
   }
 
+  // A browser scrolls even a clipping view to reveal a focused input. A phone never does.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+        target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+
   // As on iOS, there is no Back button. react-native-web would log an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 

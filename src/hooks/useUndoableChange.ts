@@ -1,13 +1,11 @@
+import type { BatchWrite } from '@/domain/supplies/undo';
 import type { AsyncThunk } from '@/redux/store';
-import { undoQuantityChanges, type QuantityChanges } from '@/redux/thunks/supplyThunks';
+import { undoBatchWrites } from '@/redux/thunks/supplyThunks';
 import { showToast } from '@/services/toasts';
 
 import { useThunkRunner } from './useThunkRunner';
 
-type UndoableChangeRunner = (
-  thunk: AsyncThunk<QuantityChanges>,
-  message: string,
-) => Promise<boolean>;
+type UndoableChangeRunner = (thunk: AsyncThunk<BatchWrite[]>, message: string) => Promise<boolean>;
 
 /** Returns a function that changes supply quantities, then shows `message` with an Undo button. */
 export function useUndoableChange(): UndoableChangeRunner {
@@ -15,8 +13,8 @@ export function useUndoableChange(): UndoableChangeRunner {
 
   return (thunk, message) =>
     runThunk(async (dispatch) => {
-      const changes = await dispatch(thunk);
-      if (changes.length === 0) return;
-      showToast(message, { label: 'Undo', onPress: () => runThunk(undoQuantityChanges(changes)) });
+      const writes = await dispatch(thunk);
+      if (writes.length === 0) return;
+      showToast(message, { label: 'Undo', onPress: () => runThunk(undoBatchWrites(writes)) });
     });
 }

@@ -49,6 +49,7 @@ export function ExpiredStockActions({
       </ChipRow>
       {isChoosingDate && (
         <ReplacementDateSheet
+          name={name}
           onSelect={(expiresOn) => runUndoableChange(replaceBatches(ids, expiresOn), 'Replaced')}
           onClose={() => setIsChoosingDate(false)}
         />

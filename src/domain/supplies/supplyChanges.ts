@@ -41,21 +41,20 @@ function hasLineFields(batch: SupplyFields, lineFields: LineFields): boolean {
   );
 }
 
-/** `addition` written into the stored `batch`, or null when it needs a batch of its own. */
-function mergeIntoBatch(batch: BatchDraft, addition: SupplyFields): BatchDraft | null {
-  if (batch.quantity === 0 && batch.note === null) {
-    return {
-      ...addition,
-      id: batch.id,
-      storageLocation: addition.storageLocation ?? batch.storageLocation,
-    };
-  }
+function isEmptyBatch({ quantity, note }: SupplyFields): boolean {
+  return quantity === 0 && note === null;
+}
+
+function getBatchKey({ expiresOn, storageLocation }: SupplyFields): string {
+  return JSON.stringify([expiresOn, storageLocation]);
+}
+
+/** `batch` with the quantity of `addition`, or null when a note or the limit keeps them apart. */
+function joinBatch(batch: BatchDraft, addition: SupplyFields): BatchDraft | null {
   const quantity = addQuantities(batch.quantity, addition.quantity);
-  const isSameBatch =
-    batch.expiresOn === addition.expiresOn &&
-    batch.storageLocation === addition.storageLocation &&
-    (addition.note === null || addition.note === batch.note);
-  return isSameBatch && quantity <= MAX_NUMBER ? { ...batch, quantity } : null;
+  const canJoin =
+    (addition.note === null || addition.note === batch.note) && quantity <= MAX_NUMBER;
+  return canJoin ? { ...batch, quantity } : null;
 }
 
 function planLineAdditions(
@@ -66,25 +65,43 @@ function planLineAdditions(
     mergeLineFields,
     storedBatches[0] ?? additions[0],
   );
-  const updatedBatches: BatchDraft[] = [...storedBatches];
+  const emptyBatches = storedBatches.filter(isEmptyBatch);
+  const stockedBatches = new Map(
+    storedBatches
+      .filter((batch) => !isEmptyBatch(batch))
+      .map((batch) => [getBatchKey(batch), batch]),
+  );
+  const changedBatches = new Map<number, BatchDraft>(
+    storedBatches
+      .filter((batch) => !hasLineFields(batch, lineFields))
+      .map((batch) => [batch.id, batch]),
+  );
   const newBatches: BatchDraft[] = [];
 
   for (const addition of additions) {
-    const index = updatedBatches.findIndex((batch) => mergeIntoBatch(batch, addition) !== null);
-    const batch = updatedBatches[index];
-    if (batch) updatedBatches[index] = mergeIntoBatch(batch, addition) ?? batch;
-    else newBatches.push(addition);
+    const sameBatch = stockedBatches.get(getBatchKey(addition));
+    const joinedBatch =
+      sameBatch && joinBatch(changedBatches.get(sameBatch.id) ?? sameBatch, addition);
+    if (joinedBatch) {
+      changedBatches.set(sameBatch.id, joinedBatch);
+      continue;
+    }
+
+    const emptyBatch = emptyBatches.pop();
+    if (emptyBatch) {
+      const storageLocation = addition.storageLocation ?? emptyBatch.storageLocation;
+      changedBatches.set(emptyBatch.id, { ...addition, id: emptyBatch.id, storageLocation });
+    } else {
+      newBatches.push(addition);
+    }
   }
 
-  const changedBatches = updatedBatches.filter(
-    (batch, index) => batch !== storedBatches[index] || !hasLineFields(batch, lineFields),
-  );
-  return [...changedBatches, ...newBatches].map((batch) => ({ ...batch, ...lineFields }));
+  return [...changedBatches.values(), ...newBatches].map((batch) => ({ ...batch, ...lineFields }));
 }
 
 /**
- * Adds each of `additions` to its line. It fills an empty stored batch, or joins one with the
- * same expiry and location; otherwise it becomes a new batch.
+ * Adds each of `additions` to its line. It joins a stored batch with the same expiry and location,
+ * or fills an empty one; otherwise it becomes a new batch.
  */
 export function planAdditions(
   supplies: readonly SupplyItem[],

@@ -1,12 +1,13 @@
 import { buildShoppingList, splitIntoBatches } from '@/domain/shopping/shoppingList';
 import { planAdditions } from '@/domain/supplies/supplyChanges';
+import type { BatchWrite } from '@/domain/supplies/undo';
 
 import { commitChanges } from '../commitChanges';
 import type { AsyncThunk } from '../store';
-import { applySupplyChanges, type QuantityChanges } from './supplyThunks';
+import { applySupplyChanges } from './supplyThunks';
 
 /** Logs the listed purchase for `lineKey`. A repeated call finds none and changes nothing. */
-export function logPurchase(lineKey: string): AsyncThunk<QuantityChanges> {
+export function logPurchase(lineKey: string): AsyncThunk<BatchWrite[]> {
   return commitChanges(async (unit) => {
     const { household, supplyItems, preferences } = unit.records;
     if (!household) return [];

@@ -9,7 +9,7 @@ import {
   editSupply,
   increaseQuantity,
   replaceBatches,
-  undoQuantityChanges,
+  undoBatchWrites,
 } from './supplyThunks';
 
 const EXPIRED = '2027-01-01';
@@ -208,7 +208,7 @@ describe('rotation', () => {
   });
 });
 
-describe('undoQuantityChanges', () => {
+describe('undoBatchWrites', () => {
   it.each([
     ['a decrease that emptied a batch', (batches) => decreaseQuantity(batches[0])],
     ['a clearing', (batches) => clearExpiredBatches([batches[0].id])],
@@ -219,7 +219,7 @@ describe('undoQuantityChanges', () => {
     const { dispatch, getBatches } = await launchWithSupplies(batches);
     const changes = await dispatch(createThunk(batches));
 
-    await dispatch(undoQuantityChanges(changes));
+    await dispatch(undoBatchWrites(changes));
 
     expect(getBatches()).toEqual([
       [2, EXPIRED],
@@ -228,13 +228,24 @@ describe('undoQuantityChanges', () => {
     ]);
   });
 
+  it('restores a target that an addition replaced', async () => {
+    const { dispatch, getItems } = await launchWithSupplies([buildFoodItem({ targetQty: 6 })]);
+    const changes = await dispatch(
+      addSupplies([buildAddition({ targetQty: 9, hasCustomTarget: true })]),
+    );
+
+    await dispatch(undoBatchWrites(changes));
+
+    expect(getItems()).toMatchObject([{ targetQty: 6, hasCustomTarget: false }]);
+  });
+
   it('keeps a change that was made in between', async () => {
     const batches = buildBatches([5, null]);
     const { dispatch, getBatches } = await launchWithSupplies(batches);
     const changes = await dispatch(decreaseQuantity(batches[0]));
     await dispatch(addSupplies([buildAddition({ quantity: 10 })]));
 
-    await dispatch(undoQuantityChanges(changes));
+    await dispatch(undoBatchWrites(changes));
 
     expect(getBatches()).toEqual([[15, null]]);
   });

@@ -110,6 +110,7 @@ export function ShoppingListScreen(): ReactElement {
       />
       {replacedBatch && (
         <ReplacementDateSheet
+          name={replacedBatch.name}
           onSelect={(expiresOn) =>
             runUndoableChange(replaceBatches([replacedBatch.id], expiresOn), 'Replaced')
           }
