@@ -1,4 +1,5 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import ReorderableList from 'react-native-reorderable-list';
 
 import { buildBagItem, buildGoBag } from '../support/builders';
 import {
@@ -42,6 +43,11 @@ function suspendDatabase({ database }) {
   const suspension = new Promise((resolve) => (resolveSuspension = resolve));
   database.executeQuery = (...args) => suspension.then(() => executeQuery(...args));
   return () => act(async () => resolveSuspension());
+}
+
+async function dropRow(from, to) {
+  fireEvent(screen.UNSAFE_getByType(ReorderableList), 'reorder', { from, to });
+  await advanceTimers();
 }
 
 describe('packing', () => {
@@ -194,6 +200,31 @@ describe('ordering', () => {
     await press(`Options for ${name}`);
 
     expect(screen.queryByRole('button', { name: action })).toBeNull();
+  });
+
+  it('keeps a dropped row at its new index', async () => {
+    await openBag();
+
+    await dropRow(0, 2);
+
+    expect(listItemNames()).toEqual(['Radio', 'Rope', 'Map']);
+  });
+
+  it('shows the new order before the write commits', async () => {
+    const resumeDatabase = suspendDatabase(await openBag());
+
+    await dropRow(0, 2);
+
+    expect(listItemNames()).toEqual(['Radio', 'Rope', 'Map']);
+    await resumeDatabase();
+  });
+
+  it('restores the order when the write fails', async () => {
+    failWrites(await openBag());
+
+    await dropRow(0, 2);
+
+    expect(listItemNames()).toEqual(['Map', 'Radio', 'Rope']);
   });
 });
 

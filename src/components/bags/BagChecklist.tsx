@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useThunkRunner } from '@/hooks/useThunkRunner';
+import { reorderBagItems } from '@/redux/thunks/bagThunks';
+import { spacing } from '@/theme';
 import type { BagItem } from '@/types/bags';
 
-import { screenStyles } from '../layout/ScreenFrame';
-import { CardListCell } from '../ui/CardListCell';
+import { Typography } from '../ui/Typography';
 import { BagItemMenuSheet } from './BagItemMenuSheet';
 import { BagItemRow } from './BagItemRow';
 import { PackingSummaryCard } from './PackingSummaryCard';
-
-/** Enough rows to fill the tallest phone in the first frame. */
-const INITIAL_ROW_COUNT = 24;
+import { ReorderableCardList } from './ReorderableCardList';
 
 interface BagChecklistProps {
   bagId: number;
@@ -19,21 +19,23 @@ interface BagChecklistProps {
 }
 
 export function BagChecklist({ bagId, itemIds, onEditItem }: BagChecklistProps): ReactElement {
+  const runThunk = useThunkRunner();
   const [menuItem, setMenuItem] = useState<BagItem | null>(null);
 
   return (
     <>
-      <FlatList
-        data={itemIds}
-        keyExtractor={(id) => String(id)}
-        renderItem={({ item: itemId, index }) => (
-          <CardListCell isFirst={index === 0} isLast={index === itemIds.length - 1}>
-            <BagItemRow itemId={itemId} onOpenMenu={setMenuItem} />
-          </CardListCell>
-        )}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        ListHeaderComponent={<PackingSummaryCard bagId={bagId} />}
-        contentContainerStyle={screenStyles.listContent}
+      <ReorderableCardList
+        ids={itemIds}
+        renderRow={(itemId) => <BagItemRow itemId={itemId} onOpenMenu={setMenuItem} />}
+        onReorder={(orderedIds) => runThunk(reorderBagItems(orderedIds))}
+        header={<PackingSummaryCard bagId={bagId} />}
+        footer={
+          itemIds.length > 1 ? (
+            <Typography variant="caption" isCentered style={styles.hint}>
+              Touch and hold an item to move it.
+            </Typography>
+          ) : undefined
+        }
       />
       {menuItem && (
         <BagItemMenuSheet
@@ -47,3 +49,7 @@ export function BagChecklist({ bagId, itemIds, onEditItem }: BagChecklistProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginTop: spacing.md },
+});

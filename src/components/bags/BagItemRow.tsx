@@ -15,6 +15,7 @@ import { CheckMark } from '../ui/CheckMark';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+import { useStartDrag } from './ReorderableCardList';
 
 interface BagItemRowProps {
   itemId: number;
@@ -30,6 +31,7 @@ export const BagItemRow = memo(function BagItemRow({
   const { formatNumber } = useFormatter();
   const { haptics } = useServices();
   const runThunk = useThunkRunner();
+  const startDrag = useStartDrag();
   const item = useStoreSelector((state) => selectBagItem(state, itemId));
   // Shows the new state before the write commits, and the stored state again if it fails.
   const [isPacked, setIsPacked] = useOptimistic(item?.packed ?? false);
@@ -49,6 +51,7 @@ export const BagItemRow = memo(function BagItemRow({
         role="checkbox"
         aria-checked={isPacked}
         onPress={togglePacked}
+        onLongPress={startDrag}
         style={[styles.checkbox, { minHeight: controlHeight }]}
       >
         <CheckMark isChecked={isPacked} color={colors.tints.green.foreground} />

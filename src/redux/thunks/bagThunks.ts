@@ -88,3 +88,14 @@ export function moveBagItem({ id, bagId }: BagItem, direction: MoveDirection): A
     await unit.saveRows('bagItems', moveRow(items, id, direction));
   });
 }
+
+/** Sets the `sort` of each item to its index in `orderedIds`. */
+export function reorderBagItems(orderedIds: readonly number[]): AsyncThunk {
+  return commitChanges(async (unit) => {
+    const movedItems = unit.records.bagItems.flatMap((item) => {
+      const sort = orderedIds.indexOf(item.id);
+      return sort < 0 || sort === item.sort ? [] : [{ ...item, sort }];
+    });
+    await unit.saveRows('bagItems', movedItems);
+  });
+}
