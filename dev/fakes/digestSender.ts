@@ -2,7 +2,7 @@ import { DIGEST_TIMEOUT_MS, DigestSendError, type DigestSender } from '@/service
 
 export type FakeDigestMode = 'succeed' | 'hang' | 'offline' | 'refuse' | 'deliverThenHang';
 
-export interface DigestRequest {
+interface DigestRequest {
   to: string;
   subject: string;
   body: string;

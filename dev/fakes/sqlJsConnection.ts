@@ -2,7 +2,7 @@ import type { Database } from 'sql.js';
 
 import type { DatabaseConnection, SqlValue } from '@/services/database';
 
-export interface LoggedStatement {
+interface LoggedStatement {
   sql: string;
   params: SqlValue[];
 }

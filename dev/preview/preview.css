@@ -5,6 +5,11 @@
   scrollbar-width: none;
 }
 
+/* As on a phone, text in a row breaks inside a long word instead of widening the row. */
+.phone [dir='auto'] {
+  min-width: 0;
+}
+
 /* react-native-safe-area-context reads the insets from the padding of this hidden element. */
 .phone body > [style*='safe-area-inset-top'] {
   padding: 44px 0 24px !important;

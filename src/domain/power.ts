@@ -42,7 +42,7 @@ export function isLikelyMah({ unit, amount }: Capacity): boolean {
   return unit === 'Wh' && amount >= LIKELY_MAH_THRESHOLD;
 }
 
-export function calculateUsableWh(sources: readonly StoredEnergy[]): number {
+function calculateUsableWh(sources: readonly StoredEnergy[]): number {
   return sources.reduce(
     (total, { capacityWh, chargePct }) =>
       total + capacityWh * (chargePct / 100) * CONVERSION_EFFICIENCY,

@@ -51,7 +51,7 @@ export function calculateInfoCompleteness(status: InfoStatus): number {
 }
 
 /** The unrounded points of each part. */
-export function calculateReadinessPoints(inputs: ReadinessInputs): ReadinessPoints {
+function calculateReadinessPoints(inputs: ReadinessInputs): ReadinessPoints {
   return {
     supplies: MAX_READINESS_POINTS.supplies * Math.min(inputs.overallDays / TARGET_DAYS, 1),
     bags: MAX_READINESS_POINTS.bags * inputs.packedShare,

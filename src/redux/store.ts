@@ -15,7 +15,7 @@ import { recordsSlice } from './slices/recordsSlice';
 
 const rootReducer = combineSlices(recordsSlice, environmentSlice);
 
-export interface ThunkDependencies {
+interface ThunkDependencies {
   services: Services;
   database: Database;
 }

@@ -1,5 +1,5 @@
 /** A foreground color with the background that it is readable on. */
-export interface Tint {
+interface Tint {
   foreground: string;
   background: string;
 }

@@ -22,7 +22,7 @@ export interface ListRows {
 }
 
 /** The value of each table that holds at most one row, whose id is `SINGLETON_ID`. */
-export interface Singletons {
+interface Singletons {
   household: Household | null;
   preferences: Preferences;
   plan: Plan | null;

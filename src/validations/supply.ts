@@ -17,7 +17,7 @@ import {
   shortTextSchema,
 } from './fields';
 
-export const DEFAULT_UNIT = 'items';
+const DEFAULT_UNIT = 'items';
 
 const categorySchema = z.enum(SUPPLY_CATEGORIES, 'Choose a category.');
 

@@ -9,7 +9,7 @@ import { floorTo } from '../rounding';
 
 export const DIGEST_SUBJECT = 'Your weekly Tideover summary';
 export const NOTHING_LABEL = 'Nothing';
-export const OTHER_SUPPLIES_LABEL = 'Other supplies';
+const OTHER_SUPPLIES_LABEL = 'Other supplies';
 
 /** The limit of RFC 5321. */
 const MAX_RECIPIENT_LENGTH = 254;

@@ -40,7 +40,7 @@ export function isMissingFactor({
   );
 }
 
-export function calculateDaysCovered(
+function calculateDaysCovered(
   line: LineFields,
   quantity: number,
   household: HouseholdMembers,

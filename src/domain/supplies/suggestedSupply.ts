@@ -23,7 +23,7 @@ const ESSENTIALS_FIRST_DAYS = 3;
 const DAILY_USE_STEP_DAYS = 7;
 
 /** Inexpensive, energy-dense catalog foods. Those that need no cooking come first. */
-export const STAPLE_FOOD_KEYS = ['peanut-butter', 'crackers', 'rolled-oats', 'pasta', 'white-rice'];
+const STAPLE_FOOD_KEYS = ['peanut-butter', 'crackers', 'rolled-oats', 'pasta', 'white-rice'];
 
 export interface SuggestionInputs {
   supplies: readonly SupplyItem[];

@@ -25,7 +25,7 @@ export const selectRunway = createSelector([selectStock, selectDailyNeeds], conv
 
 export const selectExpiryCounts = createSelector([selectSupplyItems, selectToday], countExpiries);
 
-export const selectTrackedLines = createSelector(
+const selectTrackedLines = createSelector(
   [selectHousehold, selectSupplyItems, selectToday],
   listTrackedLines,
 );

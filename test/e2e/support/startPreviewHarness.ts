@@ -32,7 +32,7 @@ const DEFAULT_OPTIONS: Required<OpenPreviewOptions> = {
   relay: 'fake',
 };
 
-export interface Preview {
+interface Preview {
   page: Page;
   /** Console errors and warnings, and uncaught exceptions. */
   problems: string[];
