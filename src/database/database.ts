@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { DatabaseConnection } from '@/services/database';
+import { createSerialQueue } from '@/services/serialQueue';
 
 import { migrateDatabase } from './migrate';
 import { runSqlTransaction } from './sqlTransaction';
@@ -24,12 +25,7 @@ export function createDatabase(connection: DatabaseConnection): Database {
   }));
 
   // There is one connection, so whole transactions run one after another.
-  let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createSerialQueue();
 
   return {
     applyMigrations: () => enqueueTask(() => migrateDatabase(connection)),

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useId } from 'react';
 
 export interface Confirmation {
   title: string;
@@ -8,7 +8,10 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
-export type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
+export interface ConfirmationHost {
+  showConfirmation(ownerId: string, confirmation: Confirmation): Promise<boolean>;
+  cancelConfirmation(ownerId: string): void;
+}
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard your changes?',
@@ -18,10 +21,15 @@ export const DISCARD_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-export const ConfirmContext = createContext<RequestConfirmation | null>(null);
+export const ConfirmContext = createContext<ConfirmationHost | null>(null);
 
-export function useConfirm(): RequestConfirmation {
-  const requestConfirmation = useContext(ConfirmContext);
-  if (!requestConfirmation) throw new Error('useConfirm was called outside ConfirmProvider');
-  return requestConfirmation;
+/** A confirmation that is open when the calling component unmounts closes and resolves to false. */
+export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+  const ownerId = useId();
+  const host = useContext(ConfirmContext);
+  if (!host) throw new Error('useConfirm was called outside ConfirmProvider');
+
+  useEffect(() => () => host.cancelConfirmation(ownerId), [host, ownerId]);
+
+  return (confirmation) => host.showConfirmation(ownerId, confirmation);
 }

@@ -3,9 +3,11 @@ import type { Page } from 'playwright-core';
 
 import { COLOR_SCHEMES, loadScreenStates } from '../screenshots/screenStates';
 import { setColorScheme } from './support/pageActions';
-import { setUpPreview } from './support/setUpPreview';
+import { startPreviewHarness } from './support/startPreviewHarness';
 
-const { openPreview } = setUpPreview();
+// setUpPreview closes every page after each test, which concurrent tests cannot allow.
+const harnessPromise = startPreviewHarness();
+afterAll(async () => (await harnessPromise).stop());
 
 /** One line for each element with a serious or critical finding. */
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -22,16 +24,20 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 }
 
 describe('accessibility', () => {
-  it.each(loadScreenStates())('$name has no serious finding or console problem', async (state) => {
-    const { page, problems } = await openPreview(state);
-    await state.prepare?.(page);
+  it.concurrent.each(loadScreenStates())(
+    '$name has no serious finding or console problem',
+    async (state) => {
+      const { page, problems, close } = await (await harnessPromise).openPreview(state);
+      await state.prepare?.(page);
 
-    const findings: Record<string, string[]> = {};
-    for (const colorScheme of COLOR_SCHEMES) {
-      await setColorScheme(page, colorScheme);
-      findings[colorScheme] = await findSeriousViolations(page);
-    }
+      const findings: Record<string, string[]> = {};
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setColorScheme(page, colorScheme);
+        findings[colorScheme] = await findSeriousViolations(page);
+      }
+      await close();
 
-    expect({ ...findings, problems }).toEqual({ light: [], dark: [], problems: [] });
-  });
+      expect({ ...findings, problems }).toEqual({ light: [], dark: [], problems: [] });
+    },
+  );
 });

@@ -1,12 +1,13 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmContext, type Confirmation, type RequestConfirmation } from '@/hooks/useConfirm';
+import { ConfirmContext, type Confirmation, type ConfirmationHost } from '@/hooks/useConfirm';
 
 import { OverlayHost } from '../layout/Overlay';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface PendingConfirmation extends Confirmation {
+  ownerId: string;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -14,15 +15,21 @@ interface PendingConfirmation extends Confirmation {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) =>
-      setPending((replaced) => {
-        replaced?.resolve(false);
-        return { ...confirmation, resolve };
-      }),
-    );
-  }, []);
+  const host = useMemo<ConfirmationHost>(
+    () => ({
+      showConfirmation(ownerId, confirmation) {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setPending({ ...confirmation, ownerId, resolve }));
+      },
+      cancelConfirmation(ownerId) {
+        setPending((current) => (current?.ownerId === ownerId ? null : current));
+      },
+    }),
+    [],
+  );
+
+  // A cancelled or replaced confirmation resolves to false. An answered one is already resolved.
+  useEffect(() => () => pending?.resolve(false), [pending]);
 
   function answerConfirmation(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
@@ -30,7 +37,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   }
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={host}>
       <OverlayHost>
         {children}
         {pending && <ConfirmDialog confirmation={pending} onAnswer={answerConfirmation} />}

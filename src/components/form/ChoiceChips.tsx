@@ -12,6 +12,7 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  accessibilityLabel?: string;
 }
 
 interface ChoiceChipsProps<Value> {
@@ -47,6 +48,7 @@ export function ChoiceChips<Value extends string | number>({
             key={choice.value}
             label={choice.label}
             icon={choice.icon}
+            accessibilityLabel={choice.accessibilityLabel}
             isSelected={choice.value === value}
             onPress={() => {
               haptics.playSelection();

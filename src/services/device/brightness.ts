@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { BrightnessService } from '@/services/display';
 
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 type RestoreBrightness = () => Promise<void>;
 

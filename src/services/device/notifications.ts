@@ -17,7 +17,7 @@ import type {
 import { lightColors } from '@/theme/colors';
 import { REMINDER_KINDS, type ReminderKind } from '@/types/reminders';
 
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 const CHANNEL = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.DEFAULT };
 /** The drawable resource that app.config.ts adds. */

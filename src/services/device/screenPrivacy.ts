@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { ScreenPrivacyService } from '@/services/security';
 
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 const MAX_BLUR_INTENSITY = 1;
 

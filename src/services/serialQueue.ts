@@ -1,8 +1,8 @@
-type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A rejected task does not stop later tasks. */
 export function createSerialQueue(): EnqueueTask {
-  let lastTask: Promise<void> = Promise.resolve();
+  let lastTask: Promise<unknown> = Promise.resolve();
 
   return (task) => {
     const result = lastTask.then(task);
