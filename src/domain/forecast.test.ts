@@ -40,6 +40,7 @@ describe('describeFirstDrop', () => {
   const lastingWater = buildWaterItem({ quantity: 33 });
   const expiringWater = buildWaterItem({ quantity: 11, expiresOn: '2027-01-23' });
   const expiringFood = buildFoodItem({ quantity: 27, expiresOn: '2027-01-23' });
+  const nextYearWater = buildWaterItem({ quantity: 11, expiresOn: '2028-01-05' });
   const negligibleWater = buildWaterItem({ quantity: 0.1, expiresOn: '2027-01-12' });
 
   it.each([
@@ -49,7 +50,8 @@ describe('describeFirstDrop', () => {
       [lastingWater, expiringWater, expiringFood],
       'Water drops to 3.0 days and food to 0.0 days after January 23.',
     ],
-    [[lastingWater, negligibleWater], 'Your water and food hold steady for the next 12 months.'],
+    [[lastingWater, nextYearWater], 'Water drops to 3.0 days after January 5, 2028.'],
+    [[lastingWater, negligibleWater], 'Your water and food hold steady for 12 months.'],
     [[], 'Once you log some water or food, you will see here how it holds up over the next year.'],
   ])('describes case %#', (supplies, expected) => {
     expect(describeFirstDrop(buildForecast(supplies), formatter)).toBe(expected);

@@ -76,11 +76,14 @@ export function describeFirstDrop(forecast: Forecast, formatter: Formatter): str
     return 'Once you log some water or food, you will see here how it holds up over the next year.';
   }
   const [drop] = forecast.drops;
-  if (!drop) return `Your water and food hold steady for the next ${FORECAST_MONTHS} months.`;
+  if (!drop) return `Your water and food hold steady for ${FORECAST_MONTHS} months.`;
 
   const water = formatter.formatDays(drop.runway.waterDays);
   const food = formatter.formatDays(drop.runway.foodDays);
-  const date = formatter.formatMonthDay(drop.expiresOn);
+  const isThisYear = drop.expiresOn.slice(0, 4) === forecast.startDate.slice(0, 4);
+  const date = isThisYear
+    ? formatter.formatMonthDay(drop.expiresOn)
+    : formatter.formatDate(drop.expiresOn);
   if (drop.runway.foodDays === forecast.startRunway.foodDays) {
     return `Water drops to ${water} after ${date}.`;
   }

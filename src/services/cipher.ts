@@ -1,3 +1,5 @@
+import { normalizePassphrase } from '@/domain/passphrase';
+
 import type { Bytes, CryptoService } from './security';
 
 export const KEY_BYTE_COUNT = 32;
@@ -13,14 +15,14 @@ export function importCipherKey({ subtle }: CryptoService, keyBytes: Bytes): Pro
   return subtle.importKey('raw', keyBytes, { name: 'AES-GCM' }, false, ['encrypt', 'decrypt']);
 }
 
-/** PBKDF2-SHA-256. NFKC gives one key for a passphrase that two keyboards encode differently. */
+/** PBKDF2-SHA-256 of the normalized `passphrase`. */
 export async function deriveCipherKey(
   crypto: CryptoService,
   passphrase: string,
   salt: Bytes,
   iterations: number,
 ): Promise<CryptoKey> {
-  const passphraseBytes = new TextEncoder().encode(passphrase.normalize('NFKC'));
+  const passphraseBytes = new TextEncoder().encode(normalizePassphrase(passphrase));
   const baseKey = await crypto.subtle.importKey('raw', passphraseBytes, { name: 'PBKDF2' }, false, [
     'deriveBits',
   ]);

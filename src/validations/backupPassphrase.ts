@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizePassphrase } from '@/domain/passphrase';
 import { countCodePoints } from '@/domain/text';
 
 export const MIN_PASSPHRASE_LENGTH = 8;
@@ -15,10 +16,14 @@ export const newPassphraseFormSchema = z
       ),
     confirmation: z.string(),
   })
-  .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
-    path: ['confirmation'],
-    message: 'The two passphrases do not match.',
-  });
+  .refine(
+    ({ passphrase, confirmation }) =>
+      normalizePassphrase(passphrase) === normalizePassphrase(confirmation),
+    {
+      path: ['confirmation'],
+      message: 'The two passphrases do not match.',
+    },
+  );
 
 export const passphraseFormSchema = z.object({
   passphrase: z.string().min(1, 'Enter the passphrase.'),

@@ -8,7 +8,7 @@ export const MAX_BACKUP_SIZE_LABEL = `${MAX_BACKUP_BYTES / 1_000_000} MB`;
 export const BACKUP_PROBLEMS = {
   tooLarge: `This file is larger than ${MAX_BACKUP_SIZE_LABEL}, the most a backup can be.`,
   foreign:
-    'This file is not a Tideover backup. Look for one with a name that starts with "tideover-backup".',
+    'This file is not a Tideover backup. Look for one with a name that starts with “tideover-backup”.',
   damaged: 'This backup is incomplete or damaged. Try copying it to this phone again.',
   newer: 'This backup is from a newer Tideover. Update the app, then try again.',
 };

@@ -158,12 +158,14 @@ describe('a refusal names its cause', () => {
   });
 });
 
-it('accepts a passphrase in another Unicode normalization form', async () => {
+it.each([
+  ['another Unicode normalization form', 'crème brûlée'.normalize('NFD'), 'crème brûlée'],
+  ['smart punctuation', 'Sam’s “big” dog—Rex', `Sam's "big" dog--Rex`],
+])('accepts a passphrase that was saved with %s', async (_variant, saved, typed) => {
   const app = await launchSeededStore();
-  const passphrase = 'crème brûlée';
-  const { file } = await restoreFile(app, await createBackupText({}, passphrase.normalize('NFC')));
+  const { file } = await restoreFile(app, await createBackupText({}, saved));
 
-  const result = await decryptBackup(app.services.crypto, file, passphrase.normalize('NFD'));
+  const result = await decryptBackup(app.services.crypto, file, typed);
 
   expect(result.kind).toBe('valid');
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { EMPTY_SNAPSHOT } from '@/database/snapshot';
+
 import {
   createBackupText,
   FAMILY_RECORDS,
@@ -141,6 +143,23 @@ describe('restore', () => {
 
     expect((await readStoredRecords(services)).contacts).toEqual(FAMILY_RECORDS.contacts);
   });
+
+  it.each([
+    { isExpiryReminderEnabled: true, expectedCount: 1 },
+    { isExpiryReminderEnabled: false, expectedCount: 0 },
+  ])(
+    'makes $expectedCount permission requests when isExpiryReminderEnabled is $isExpiryReminderEnabled',
+    async ({ isExpiryReminderEnabled, expectedCount }) => {
+      const preferences = { ...EMPTY_SNAPSHOT.preferences, isExpiryReminderEnabled };
+      const services = await renderWithCrypto({ household: null });
+      setPickedBackup(services, await createBackupText({ preferences }));
+      await press('Restore a backup');
+
+      await press('Restore');
+
+      expect(services.notifications.requestCount).toBe(expectedCount);
+    },
+  );
 
   it('changes nothing on Android Back', async () => {
     const services = await pickBackup(await createBackupText());

@@ -55,6 +55,12 @@ describe('import', () => {
     ]);
   });
 
+  it('marks water that has no liters as not counted', async () => {
+    await chooseCsv('Name,Quantity,Unit,Size\nBottled water,24,bottles,500 mL');
+
+    expect(screen.getByText('Not counted yet')).toBeOnTheScreen();
+  });
+
   it('undoes an import', async () => {
     const services = await chooseCsv(TWO_ROWS);
     await press('Import 2 rows');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { toCalendarDate } from '@/domain/calendar';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { useSubmission } from '@/hooks/useSubmission';
 import { selectIsOnboarded } from '@/redux/selectors/recordSelectors';
@@ -25,11 +26,15 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
   const dispatch = useStoreDispatch();
   const { formatDate, formatTime } = useFormatter();
   const hasExistingData = useStoreSelector(selectIsOnboarded);
+  const { requestPermission } = useNotificationPermission();
+  const { isExpiryReminderEnabled, isWeeklyNudgeEnabled } = backup.tables.preferences;
   const exportedAt = new Date(backup.exportedAt);
   const restore = useSubmission(async () => {
     await dispatch(restoreBackup(backup));
     showToast('Backup restored');
     onClose();
+    // A new phone has not granted the permission that the restored reminders need.
+    if (isExpiryReminderEnabled || isWeeklyNudgeEnabled) await requestPermission();
   }, 'The backup could not be restored, and nothing was changed. Please try again.');
 
   return (

@@ -19,6 +19,7 @@ interface CatalogFiltersProps {
   query: string;
   filter: CatalogFilter;
   selectedCount: number;
+  hasEntries: boolean;
   onChangeQuery: (query: string) => void;
   onChangeFilter: (filter: CatalogFilter) => void;
 }
@@ -27,6 +28,7 @@ export function CatalogFilters({
   query,
   filter,
   selectedCount,
+  hasEntries,
   onChangeQuery,
   onChangeFilter,
 }: CatalogFiltersProps): ReactElement {
@@ -50,9 +52,11 @@ export function CatalogFilters({
           onChangeFilter(nextFilter);
         }}
       />
-      <Typography variant="caption">
-        Tap + to add a package. Tap a name to type an amount.
-      </Typography>
+      {hasEntries && (
+        <Typography variant="caption">
+          Tap + to add a package. Tap a name to type an amount.
+        </Typography>
+      )}
     </View>
   );
 }

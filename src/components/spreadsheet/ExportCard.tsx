@@ -21,7 +21,7 @@ export function ExportCard(): ReactElement {
       title="Export your supplies"
       message={
         rowCount > 0
-          ? `Saves a CSV file with ${formatCount(rowCount, 'row')}, one for each batch. It opens in Excel, Numbers and Google Sheets.`
+          ? `${formatCount(rowCount, 'row')}, one for each batch. The file opens in Excel, Numbers and Google Sheets.`
           : 'You have no supplies yet. Save a blank sheet with the headings, fill it in on a computer, then import it.'
       }
     >

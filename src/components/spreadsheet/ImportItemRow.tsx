@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isMissingFactor } from '@/domain/supplies/lineSummaries';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { SupplyFields } from '@/types/supplies';
 
@@ -28,7 +29,12 @@ export function ImportItemRow({ item, isExisting }: ImportItemRowProps): ReactEl
       title={item.name}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconCircle {...CATEGORY_APPEARANCE[item.category]} />}
-      badge={isExisting && <Badge label="Already listed" tint="amber" />}
+      badge={
+        <>
+          {isExisting && <Badge label="Already listed" tint="amber" />}
+          {isMissingFactor(item) && <Badge label="Not counted yet" tint="blue" />}
+        </>
+      }
     />
   );
 }

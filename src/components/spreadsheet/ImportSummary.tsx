@@ -5,6 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 import type { CsvPreview } from '@/validations/csv/csvResult';
 
+import { EmptyPanel } from '../common/EmptyPanel';
 import { SwitchRow } from '../form/SwitchRow';
 import { CardList } from '../ui/CardList';
 import { IconCircle } from '../ui/IconCircle';
@@ -76,13 +77,13 @@ export function ImportSummary({
           message={
             shouldSkipExisting
               ? 'What you already have stays as it is.'
-              : 'Importing adds these amounts on top of what you have.'
+              : 'Importing adds to what you have.'
           }
         />
       )}
       {items.length === 0 && problems.length === 0 && (
-        <Notice
-          icon="info"
+        <EmptyPanel
+          illustration="shelf"
           title="This file has no supplies in it"
           message="Add a row for each supply under the headings, then choose the file again."
         />

@@ -24,13 +24,13 @@ export function DeviceLockGuide({ onRetry }: { onRetry: () => void }): ReactElem
       <EmptyPanel
         illustration="lock"
         title="Set up a screen lock first"
-        message="The vault relies on this phone's screen lock, so it stays closed without one."
+        message="The vault relies on this phone’s screen lock, so it stays closed without one."
         action={{ label: 'Check again', onPress: onRetry }}
       />
       <SectionHeading title="How to set one up" />
       <CardList>
         <ListRow
-          title="1. Open this phone's Settings app"
+          title="1. Open this phone’s Settings app"
           subtitle={SETUP_STEPS.location}
           leading={<IconCircle icon="settings" tint="neutral" />}
         />

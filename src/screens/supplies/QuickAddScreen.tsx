@@ -78,6 +78,7 @@ export function QuickAddScreen(): ReactElement {
             query={query}
             filter={filter}
             selectedCount={additions.length}
+            hasEntries={entries.length > 0}
             onChangeQuery={setQuery}
             onChangeFilter={setFilter}
           />

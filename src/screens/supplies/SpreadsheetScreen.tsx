@@ -36,7 +36,7 @@ export function SpreadsheetScreen(): ReactElement {
         icon="import"
         tint="teal"
         title="Import a list"
-        message="Choose a CSV file with a name and a quantity for each supply. You see everything before it is added."
+        message="Each row needs a name and a quantity. You see everything before it is added."
       >
         {file ? (
           <View accessible role="alert" aria-live="polite">

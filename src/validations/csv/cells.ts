@@ -11,6 +11,8 @@ const PLACEHOLDER = /^([-–—]+|n\/?a|none|null|never|no expiry)$/i;
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;
 const HAS_LETTER = /[a-z]/i;
 const DIGITS_ONLY = /^\d+$/;
+const SIZE_HEADER = /size|volume|weight|capacity|lit(er|re)|calorie|kcal|\b(ml|l|g|kg|oz|lbs?)\b/i;
+const SIZE_TEXT = /\d\s*(ml|cl|l|lit(er|re)s?|gal(lons?)?|(fl\.? ?)?oz|g|grams?|kg|lbs?|k?cal)\b/i;
 
 /** The text of each field, in the form that the supply form schema takes. */
 export interface RowText extends Record<CsvField, string> {
@@ -77,6 +79,18 @@ export function hasShiftedCells({ cells, header }: CsvRow): boolean {
     .slice(quantityIndex, quantityIndex + 2)
     .every((cell) => DIGITS_ONLY.test(cell));
   return isQuantitySplit || !extraCells.every(isBlank);
+}
+
+/** True when the note or an ignored column gives the size of a unit, such as "500 mL". */
+export function hasOwnSize(row: CsvRow): boolean {
+  const { cells, header } = row;
+  const hasSizeCell = cells.some(
+    (cell, index) =>
+      !header.usedIndexes.has(index) &&
+      !isBlank(cell) &&
+      (SIZE_TEXT.test(cell) || SIZE_HEADER.test(header.cells[index] ?? '')),
+  );
+  return hasSizeCell || SIZE_TEXT.test(getCell(row, 'note'));
 }
 
 export function listIgnoredColumns(rows: CsvRow[]): string[] {

@@ -26,11 +26,16 @@ const HEADER_SYNONYMS: Record<CsvField, string> = {
   category: 'categories, type, group, kind',
   quantity: 'qty, quantity on hand, qty on hand, on hand, in stock, stock, count, amount, how many',
   unit: 'units, unit of measure, uom, measure, packaging',
-  litersPerUnit: 'litres per unit, liters each, litres each, liters/unit, litres/unit, l/unit',
-  kcalPerUnit: 'kcal per unit, calories each, kcal each, calories/unit, kcal/unit, calories, kcal',
+  litersPerUnit:
+    'litres per unit, liters each, litres each, liters/unit, litres/unit, l/unit, ' +
+    'liters per item, litres per item, liters per bottle, litres per bottle',
+  kcalPerUnit:
+    'kcal per unit, calories each, kcal each, calories/unit, kcal/unit, ' +
+    'calories per item, kcal per item, calories, kcal',
   expiresOn:
     'expiry, expires, expires on, expiration, expiration date, exp, exp date, use by, ' +
-    'use by date, best before, best before date, best by, best by date, bbd, bbe',
+    'use by date, best before, best before date, best by, best by date, bbd, bbe, ' +
+    'best before end, date of expiry, expiry/best before, best before/expiry',
   targetQty: 'target qty, target quantity, goal',
   dailyUse: 'daily usage, use per day, used per day, per day',
   storageLocation: 'storage location, storage, stored in, where, place, shelf',

@@ -93,12 +93,28 @@ describe('values', () => {
 
   it.each([
     ['the category of an alias', 'Torch,1,', { category: 'light', catalogKey: 'flashlight' }],
+    ['the category of a generic name', 'Rice,2,bags', { category: 'food', kcalPerUnit: null }],
     ['the factor for the same unit', 'Baked beans,6,tins', { kcalPerUnit: 390 }],
     ['no factor for another unit', 'Baked beans,6,kg', { category: 'food', kcalPerUnit: null }],
+    ['food from its name', 'Food,3,boxes', { category: 'food' }],
     ['water from its name', 'Water,10,litres', { category: 'water', litersPerUnit: 1 }],
     ['"other" for an unknown name', 'Banjo,1,', { category: 'other', catalogKey: null }],
   ])('infers %s', (_title, row, item) => {
     expect(readText(`Name,Quantity,Unit\n${row}`)).toMatchObject({ items: [item] });
+  });
+
+  it.each([
+    ['Size', '500 ml', null],
+    ['Liters', '0.5', null],
+    ['Pack', '16.9 fl oz', null],
+    ['Note', '500mL each', null],
+    ['Liters per bottle', '0.5', 0.5],
+    ['Size', '', 1.5],
+    ['Price', '0.5', 1.5],
+  ])('reads a bottle with %s "%s" as %s liters', (column, cell, litersPerUnit) => {
+    const text = `Name,Quantity,Unit,${column}\nBottled water,24,bottles,${cell}`;
+
+    expect(readText(text)).toMatchObject({ items: [{ litersPerUnit }] });
   });
 
   it('leaves a blank cell of a factor column blank', () => {

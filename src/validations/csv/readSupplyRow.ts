@@ -6,8 +6,8 @@ import type { createSupplyFormSchema } from '../supply';
 
 import { matchCatalogCategory, matchCatalogEntry } from './catalogLookup';
 import { findCategory } from './categorySynonyms';
-import { getRowText, hasShiftedCells, type RowText } from './cells';
-import { type CsvField, type CsvHeader, getColumnName } from './columns';
+import { getRowText, hasOwnSize, hasShiftedCells, type RowText } from './cells';
+import { type CsvField, getColumnName } from './columns';
 import type { CsvProblem } from './csvResult';
 import type { CsvRow } from './readTable';
 
@@ -33,11 +33,15 @@ function hasUnitConflict({ unit, quantityUnit }: RowText): boolean {
   return normalizeUnit(quantityUnit).toLowerCase() !== normalizeUnit(unit).toLowerCase();
 }
 
-/** A blank cell in a factor column stays blank, so that an export round-trips unchanged. */
-function completeFields(input: SupplyInput, header: CsvHeader): SupplyFields {
+/**
+ * The catalog's factors apply to its own unit size only. A blank cell in a factor column stays
+ * blank, so that an export round-trips unchanged.
+ */
+function completeFields(input: SupplyInput, row: CsvRow): SupplyFields {
   const entry = matchCatalogEntry(input);
+  const canUseCatalog = entry !== null && !hasOwnSize(row);
   const getFactor = (field: 'litersPerUnit' | 'kcalPerUnit'): number | null =>
-    input[field] ?? (entry && !header.columnIndexes.has(field) ? entry[field] : null);
+    input[field] ?? (canUseCatalog && !row.header.columnIndexes.has(field) ? entry[field] : null);
   return {
     ...input,
     litersPerUnit: getFactor('litersPerUnit'),
@@ -73,6 +77,6 @@ export function readSupplyRow(
   }
 
   return result.success && problems.length === 0
-    ? { item: completeFields(result.data, header) }
+    ? { item: completeFields(result.data, row) }
     : { problems };
 }
