@@ -166,6 +166,12 @@ describe('forecast', () => {
 });
 
 describe('milestones', () => {
+  it('labels the goals that the runway reaches', async () => {
+    await openShoppingList([THREE_DAYS_OF_WATER, WEEK_OF_FOOD]);
+
+    expect(screen.getByRole('radio', { name: /reached/ })).toHaveAccessibleName('3 days, reached');
+  });
+
   it('acknowledges the highest milestone reached', async () => {
     await renderApp({ supplyItems: [WEEK_OF_WATER, WEEK_OF_FOOD] });
 

@@ -91,15 +91,14 @@ it('deletes a note after a confirmation', async () => {
   expect(await readVaultContents(services)).toEqual([]);
 });
 
-it('does not delete a note once the vault has locked', async () => {
+it('closes the delete confirmation when the vault locks', async () => {
   const services = await renderUnlockedVault([SAFE_NOTE]);
   await press(/Safe combination/);
   await press('Delete note');
 
   await backgroundAppFor(services, 61_000);
-  await pressAndWait('Delete');
 
-  expect(await readVaultContents(services)).toEqual([SAFE_NOTE]);
+  expect(screen.queryByText('Delete this note?')).toBeNull();
 });
 
 it('asks before Android Back discards an edit', async () => {
@@ -186,6 +185,21 @@ describe('an open draft', () => {
     await pressAndWait('Save');
 
     expect(await readVaultContents(services)).toEqual([{ ...SAFE_NOTE, body: EDITED_BODY }]);
+  });
+
+  it('is stored once when the vault locks during its save', async () => {
+    const services = await typeNewNote(SAFE_NOTE);
+    const { encrypt } = services.crypto.subtle;
+    let resumeEncryption;
+    const pause = new Promise((resolve) => (resumeEncryption = resolve));
+    services.crypto.subtle.encrypt = (...args) => pause.then(() => encrypt(...args));
+    await pressAndWait('Save');
+    await backgroundAppFor(services, 61_000);
+
+    await runAndWait(resumeEncryption);
+    await runAndWait(() => undefined);
+
+    expect(await readVaultContents(services)).toEqual([SAFE_NOTE]);
   });
 
   it.each([

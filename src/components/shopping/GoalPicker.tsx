@@ -7,12 +7,17 @@ import { selectGoalDays } from '@/redux/selectors/shoppingSelectors';
 import { selectRunway } from '@/redux/selectors/supplySelectors';
 import { updatePreferences } from '@/redux/thunks/preferenceThunks';
 import { spacing } from '@/theme';
-import { GOAL_DAYS } from '@/types/preferences';
+import { GOAL_DAYS, type GoalDays } from '@/types/preferences';
 
-import { ChoiceChips } from '../form/ChoiceChips';
+import { ChoiceChips, type Choice } from '../form/ChoiceChips';
 import { Typography } from '../ui/Typography';
 
-/** Chooses the goal of the shopping list. A goal that the runway reaches has a check mark. */
+function createGoalChoice(goalDays: GoalDays, overallDays: number): Choice<GoalDays> {
+  const choice = { value: goalDays, label: `${goalDays} days` };
+  if (overallDays < goalDays) return choice;
+  return { ...choice, icon: 'check', accessibilityLabel: `${choice.label}, reached` };
+}
+
 export function GoalPicker(): ReactElement {
   const runThunk = useThunkRunner();
   const goalDays = useStoreSelector(selectGoalDays);
@@ -27,11 +32,7 @@ export function GoalPicker(): ReactElement {
         <ChoiceChips
           label="Aim for"
           isLabelHidden
-          choices={GOAL_DAYS.map((days) => ({
-            value: days,
-            label: `${days} days`,
-            icon: overallDays >= days ? 'check' : undefined,
-          }))}
+          choices={GOAL_DAYS.map((days) => createGoalChoice(days, overallDays))}
           value={goalDays}
           onChange={(shoppingGoalDays) => runThunk(updatePreferences({ shoppingGoalDays }))}
         />

@@ -5,6 +5,7 @@ import {
   type DecryptedNote,
   type NoteContent,
 } from '@/domain/vaultNotes';
+import { createSerialQueue } from '@/services/serialQueue';
 
 import type { StoreDispatch } from '../store';
 import { deleteVaultNote, saveVaultNote } from '../thunks/vaultThunks';
@@ -32,12 +33,7 @@ export function createNoteDraft(dispatch: StoreDispatch, note: DecryptedNote | n
   let noteId = note?.id;
 
   // Writes run in order, so that a save updates the row that a pending autosave inserts.
-  let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = queueTail.then(write);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueWrite = createSerialQueue();
 
   async function storeContent(key: CryptoKey, content: NoteContent): Promise<void> {
     if (isSameContent(content, storedContent)) return;
