@@ -58,7 +58,7 @@ export function DigestApprovalSheet({
         </>
       }
     >
-      <Typography isSecondary>This is the whole email. Nothing else is sent.</Typography>
+      <Typography isSecondary>This is the whole email.</Typography>
       <DigestPreview recipient={email} body={body} />
       {!isConnected && (
         <Notice

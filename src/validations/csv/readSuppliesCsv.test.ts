@@ -146,7 +146,7 @@ describe('problems', () => {
     ['two different units', 'Name,Qty,Unit\nRice,2 kg,bags', 'Unit'],
     ['a date without a full year', 'Name,Qty,Use by\nRice,1,Feb-28', 'Use by'],
     ['an unknown category', 'Name,Qty,Type\nBanjo,1,Music', 'Type'],
-    ['calories without a category', 'Name,Qty,kcal\nGoulash,1,400', 'Category'],
+    ['calories without a category', 'Name,Qty,kcal\nLeftovers,1,400', 'Category'],
     ['an extra cell', 'Name,Qty\nRice, white,1', null],
     ['an unquoted decimal comma', 'Name,Qty,Unit,Note\nRice,1,5,kg,', null],
   ])('reports %s', (_title, text, columnName) => {
