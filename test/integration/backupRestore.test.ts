@@ -8,10 +8,10 @@ import {
   FAMILY_RECORDS,
   launchSeededStore,
   PASSPHRASE,
-  QUEUED_DIGEST,
   restoreFile,
 } from '../support/backupSupport';
 import { buildContact, buildOutage, TIMESTAMP, TODAY } from '../support/builders';
+import { buildQueuedDigest } from '../support/digestBuilders';
 import { readStoredRecords } from '../support/testServices';
 import { readVaultContents, SAFE_NOTE, seedVault } from '../support/vaultSupport';
 
@@ -46,7 +46,7 @@ describe('a valid backup', () => {
   });
 
   it('drops the queued digest of both phones', async () => {
-    const queuedRecords = { queuedDigest: QUEUED_DIGEST };
+    const queuedRecords = { queuedDigest: buildQueuedDigest() };
 
     expect((await restoreRecords(queuedRecords, queuedRecords)).queuedDigest).toBeNull();
   });

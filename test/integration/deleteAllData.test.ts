@@ -1,8 +1,9 @@
 import { EMPTY_SNAPSHOT } from '@/database/snapshot';
 import { deleteAllData } from '@/redux/thunks/deletionThunks';
 
-import { FAMILY_RECORDS, launchSeededStore, QUEUED_DIGEST } from '../support/backupSupport';
+import { FAMILY_RECORDS, launchSeededStore } from '../support/backupSupport';
 import { buildMedicalCard } from '../support/builders';
+import { buildQueuedDigest } from '../support/digestBuilders';
 import { failWrites, readStoredRecords } from '../support/testServices';
 import {
   readDatabaseText,
@@ -13,7 +14,7 @@ import {
 } from '../support/vaultSupport';
 
 async function launchFilledApp() {
-  const app = await launchSeededStore({ ...FAMILY_RECORDS, queuedDigest: QUEUED_DIGEST });
+  const app = await launchSeededStore({ ...FAMILY_RECORDS, queuedDigest: buildQueuedDigest() });
   await seedVault(app.services, [SAFE_NOTE]);
   return app;
 }

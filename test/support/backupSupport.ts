@@ -9,15 +9,6 @@ export const PASSPHRASE = 'correct horse battery staple';
 
 export const FAMILY_RECORDS = buildFamilySnapshot(new Date(TIMESTAMP));
 
-export const QUEUED_DIGEST = {
-  id: 1,
-  recipient: 'sam@example.com',
-  body: 'Runway: 4.5 days',
-  idempotencyKey: 'key-1',
-  attemptCount: 1,
-  queuedAt: TIMESTAMP,
-};
-
 export async function launchSeededStore(records = {}) {
   const services = await createSeededServices(records);
   return { services, store: await launchStore(services) };
