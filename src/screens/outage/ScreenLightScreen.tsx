@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from '@/components/ui/Typography';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useBrightnessOverride } from '@/hooks/useBrightnessOverride';
+import { useTapToClose } from '@/hooks/useTapToClose';
 import { hideToast } from '@/services/toasts';
-import { fixedColors, spacing } from '@/theme';
+import { fixedColors, outageTokens, spacing } from '@/theme';
 import type { RouteParamList } from '@/types/navigation';
 
 const LIGHTS = {
@@ -22,27 +23,24 @@ export function ScreenLightScreen(): ReactElement {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { color, level, closeLabel } = LIGHTS[mode];
-
-  function turnOffLight(): void {
-    // The second tap of a double tap would otherwise also leave Outage Mode.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { isClosing, requestClose } = useTapToClose();
+  const backgroundColor = isClosing ? outageTokens.colors.background : color;
 
   useEffect(hideToast, []);
   useBrightnessOverride(level);
-  useBackHandler(turnOffLight, isFocused);
+  useBackHandler(navigation.goBack, isFocused);
 
   // Touchable is avoided, because its pressed state would dim the light.
   return (
     <Pressable
       role="button"
       aria-label={closeLabel}
-      onPress={turnOffLight}
-      onAccessibilityEscape={turnOffLight}
-      style={[styles.light, { backgroundColor: color, paddingBottom: insets.bottom }]}
+      onPress={requestClose}
+      onAccessibilityEscape={navigation.goBack}
+      style={[styles.light, { backgroundColor, paddingBottom: insets.bottom }]}
     >
       {isFocused && <StatusBar hidden />}
-      {mode === 'nightLight' && (
+      {mode === 'nightLight' && !isClosing && (
         <Typography
           variant="subheading"
           color={fixedColors.onNightLight}

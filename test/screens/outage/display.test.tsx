@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { lightTokens, outageTokens } from '@/theme';
 
 import { press, renderApp } from '../../support/renderApp';
-import { renderOutage } from './renderOutage';
+import { renderOutage, tapOnce } from './renderOutage';
 
 async function visitOtherOutageScreens() {
   await press(/^Fridge:/);
   await press('Back');
-  await press('Flashlight');
-  await press('Turn off the flashlight');
+  await tapOnce('Flashlight');
+  await tapOnce('Turn off the flashlight');
 }
 
 it('hides the tab bar', async () => {

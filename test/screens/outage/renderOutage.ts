@@ -1,6 +1,8 @@
+import { SECOND_TAP_TIMEOUT_MS } from '@/hooks/useTapToClose';
+
 import { createFakeClock } from '../../../dev/fakes/system';
 import { buildOutage } from '../../support/builders';
-import { renderApp } from '../../support/renderApp';
+import { advanceTimers, press, renderApp } from '../../support/renderApp';
 
 export const HOUR_MS = 3_600_000;
 
@@ -17,4 +19,10 @@ export function renderOutage({
     { outages: [buildOutage({ startedAt, ...outageFields })], ...records },
     { clock: createFakeClock(new Date(`2027-01-11T${now}`)), ...overrides },
   );
+}
+
+/** Presses the button `name`, then waits until a tap no longer counts as part of a double tap. */
+export async function tapOnce(name) {
+  await press(name);
+  await advanceTimers(SECOND_TAP_TIMEOUT_MS);
 }

@@ -57,7 +57,7 @@ it('recalculates both timers for an outage that began overnight', async () => {
   expect(screen.getByText('42:00:00')).toBeOnTheScreen();
 });
 
-it('takes a time that lies ahead as yesterday', async () => {
+it('resolves a future time of day to yesterday', async () => {
   await openStartSheet();
 
   await pickTime('23:00');
@@ -93,7 +93,7 @@ it('refuses a future day', async () => {
   await expectStoredStart(services, '2027-01-11T07:00');
 });
 
-it('keeps the start when the picker is cancelled', async () => {
+it('keeps the start when the picker is canceled', async () => {
   const services = await openStartSheet();
   await press('Set a time');
   await typeInto('Picker time', '01:00');

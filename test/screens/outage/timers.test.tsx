@@ -11,7 +11,7 @@ import {
   setAppStatus,
 } from '../../support/renderApp';
 import { failWrites } from '../../support/testServices';
-import { HOUR_MS, renderOutage } from './renderOutage';
+import { HOUR_MS, renderOutage, tapOnce } from './renderOutage';
 
 describe('the countdown', () => {
   it('ticks every second', async () => {
@@ -44,10 +44,10 @@ describe('the countdown', () => {
 
   it('is current when the screen regains focus', async () => {
     const services = await renderOutage();
-    await press('Flashlight');
+    await tapOnce('Flashlight');
     services.clock.advanceBy(HOUR_MS);
 
-    await press('Turn off the flashlight');
+    await tapOnce('Turn off the flashlight');
 
     expect(screen.getByText('3:00:00')).toBeOnTheScreen();
   });
