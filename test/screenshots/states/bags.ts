@@ -1,12 +1,13 @@
 import type { Page } from 'playwright-core';
 
+import { clickButtons, type ButtonName } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
 const FIRST_BAG = /^72-hour bag/;
 
-async function openGoBags(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
+async function openGoBags(page: Page, ...buttonNames: ButtonName[]): Promise<void> {
   await page.getByRole('tab', { name: 'Go-bags' }).click();
-  for (const name of buttonNames) await page.getByRole('button', { name }).last().click();
+  await clickButtons(page, ...buttonNames);
 }
 
 export const states: ScreenState[] = [
@@ -26,7 +27,7 @@ export const states: ScreenState[] = [
     prepare: async (page) => {
       await openGoBags(page, 'New bag', 'Blank bag');
       await page.getByRole('textbox', { name: 'Name' }).fill('Work bag');
-      await page.getByRole('button', { name: 'Create bag' }).click();
+      await clickButtons(page, 'Create bag');
     },
   },
   {

@@ -1,13 +1,14 @@
 import type { Page } from 'playwright-core';
 
+import { clickButtons, type ButtonName } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
 /** Opens a tab of the Info Hub, then presses the buttons named `buttonNames` in order. */
-function openInfo(tabName: string, ...buttonNames: (string | RegExp)[]) {
+function openInfo(tabName: string, ...buttonNames: ButtonName[]) {
   return async (page: Page) => {
     await page.getByRole('tab', { name: 'Info' }).click();
     await page.getByRole('tab', { name: tabName }).click();
-    for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
+    await clickButtons(page, ...buttonNames);
   };
 }
 
@@ -64,7 +65,7 @@ export const states: ScreenState[] = [
     scenario: 'empty',
     prepare: async (page) => {
       await openPlan(page);
-      await page.getByRole('button', { name: 'Where we meet' }).click();
+      await clickButtons(page, 'Where we meet');
       await page.keyboard.type('By the oak at the end of the street.');
     },
   },

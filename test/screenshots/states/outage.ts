@@ -1,15 +1,12 @@
 import type { Page } from 'playwright-core';
 
+import { clickButtons } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
 const HOUR_MS = 3_600_000;
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
 function startOutage(page: Page): Promise<void> {
-  return clickButton(page, /^Outage Mode/);
+  return clickButtons(page, /^Outage Mode/);
 }
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
@@ -17,7 +14,7 @@ function scrollToHeading(page: Page, name: string): Promise<void> {
 }
 
 async function openFoodTimerTab(page: Page, name: string): Promise<void> {
-  await clickButton(page, /^Fridge:/);
+  await clickButtons(page, /^Fridge:/);
   await page.getByRole('tab', { name }).click();
 }
 
@@ -64,6 +61,11 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'outage-whole-plan',
+    scenario: 'longNames',
+    prepare: (page) => clickButtons(page, /^Outage Mode/, 'Read the whole plan'),
+  },
+  {
     name: 'outage-start-failed',
     scenario: 'family',
     prepare: async (page) => {
@@ -76,33 +78,34 @@ export const states: ScreenState[] = [
   {
     name: 'outage-change-start',
     scenario: 'outage',
-    prepare: async (page) => {
-      await clickButton(page, 'Change the start time');
-      await clickButton(page, '2 hours earlier');
-    },
+    prepare: (page) => clickButtons(page, 'Change the start time', '2 hours earlier'),
   },
   {
     name: 'outage-route',
     scenario: 'outage',
-    prepare: (page) => clickButton(page, 'To the school'),
+    prepare: (page) => clickButtons(page, 'To the school'),
   },
-  { name: 'outage-medical-card', scenario: 'outage', prepare: (page) => clickButton(page, 'Maya') },
+  {
+    name: 'outage-medical-card',
+    scenario: 'outage',
+    prepare: (page) => clickButtons(page, 'Maya'),
+  },
   {
     name: 'outage-flashlight',
     scenario: 'outage',
-    prepare: (page) => clickButton(page, 'Flashlight'),
+    prepare: (page) => clickButtons(page, 'Flashlight'),
   },
   {
     name: 'outage-night-light',
     scenario: 'outage',
-    prepare: (page) => clickButton(page, 'Night light'),
+    prepare: (page) => clickButtons(page, 'Night light'),
   },
   {
     name: 'outage-dashboard-button',
     scenario: 'outage',
-    prepare: (page) => clickButton(page, 'Leave without ending the outage'),
+    prepare: (page) => clickButtons(page, 'Leave without ending the outage'),
   },
-  { name: 'outage-ended', scenario: 'outage', prepare: (page) => clickButton(page, 'End outage') },
+  { name: 'outage-ended', scenario: 'outage', prepare: (page) => clickButtons(page, 'End outage') },
   { name: 'food-timer', scenario: 'outage', prepare: (page) => openFoodTimerTab(page, 'Timers') },
   {
     name: 'food-timer-guide',

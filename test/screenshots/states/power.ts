@@ -1,10 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { clickButtons, type ButtonName } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
-async function openPower(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
+async function openPower(page: Page, ...buttonNames: ButtonName[]): Promise<void> {
   await page.getByRole('tab', { name: 'Power' }).click();
-  for (const name of buttonNames) await page.getByRole('button', { name }).last().click();
+  await clickButtons(page, ...buttonNames);
 }
 
 export const states: ScreenState[] = [
@@ -17,6 +18,14 @@ export const states: ScreenState[] = [
     prepare: async (page) => {
       await openPower(page);
       await page.getByRole('switch', { name: 'Fridge is essential' }).click();
+    },
+  },
+  {
+    name: 'power-largest-load',
+    scenario: 'family',
+    prepare: async (page) => {
+      await openPower(page);
+      await page.getByText(/^An estimate/).evaluate((caption) => caption.scrollIntoView());
     },
   },
   { name: 'power-charge', scenario: 'family', prepare: (page) => openPower(page, /^0% charged/) },
@@ -40,7 +49,7 @@ export const states: ScreenState[] = [
       await openPower(page, 'Add a battery');
       await page.getByRole('radio', { name: 'Ah', exact: true }).click();
       await page.getByRole('textbox', { name: 'Charge' }).fill('120');
-      await page.getByRole('button', { name: 'Save' }).click();
+      await clickButtons(page, 'Save');
     },
   },
   { name: 'power-load-new', scenario: 'family', prepare: (page) => openPower(page, 'Add a load') },
