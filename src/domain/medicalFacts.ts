@@ -2,6 +2,7 @@ import type { MedicalCard } from '@/types/info';
 
 /** An empty field is never shown as "None": it may simply not have been filled in. */
 export const EMPTY_FACT_TEXT = 'Not recorded';
+const SUMMARY_FACT_COUNT = 2;
 
 export interface MedicalFact {
   field: 'allergies' | 'medications' | 'conditions' | 'bloodType';
@@ -20,11 +21,13 @@ export function listMedicalFacts(card: MedicalCard): MedicalFact[] {
   ];
 }
 
-/** "Allergies: Pollen · Blood type: O+" */
-export function summarizeMedicalCard(card: MedicalCard): string {
-  const recordedFacts = listMedicalFacts(card).filter(({ text }) => text !== '');
-  if (recordedFacts.length === 0) return 'Nothing recorded yet';
-  return recordedFacts.map(({ label, text }) => `${label}: ${joinLines(text)}`).join(' · ');
+/** One line for each of the most urgent recorded facts, such as "Allergies: Pollen". */
+export function summarizeMedicalCard(card: MedicalCard): string[] {
+  const lines = listMedicalFacts(card)
+    .filter(({ text }) => text !== '')
+    .slice(0, SUMMARY_FACT_COUNT)
+    .map(({ label, text }) => `${label}: ${joinLines(text)}`);
+  return lines.length > 0 ? lines : ['Nothing recorded yet'];
 }
 
 export function joinLines(text: string): string {

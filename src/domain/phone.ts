@@ -1,3 +1,5 @@
+import type { Contact } from '@/types/info';
+
 import { normalizeDigits } from './input/normalizeDigits';
 
 /** Keeps the digits, `*`, `#` and a leading plus of `phone`. */
@@ -19,4 +21,14 @@ export function hasUndialedLetters(phone: string): boolean {
 export function buildTelUrl(phone: string): string {
   // An unencoded `#` would start the URL's fragment. RFC 3966 allows `+` and `*` as they are.
   return `tel:${extractDialString(phone).replace(/#/g, '%23')}`;
+}
+
+/** Uses no-break spaces, so that the number stays on one line. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/ /g, '\u00A0');
+}
+
+/** "Neighbor · 555 0117" */
+export function describeContact({ relation, phone }: Contact): string {
+  return [relation, formatPhone(phone)].filter(Boolean).join(' · ');
 }

@@ -216,6 +216,17 @@ describe('loads', () => {
     expect(screen.getByText('Backup power: 17.0 h → 34.0 h')).toBeOnTheScreen();
   });
 
+  it('reads decimal commas', async () => {
+    await openPower();
+    await press(/^Fridge/);
+
+    await typeInto('Watts', '7,5');
+    await typeInto('Hours a day', ',5');
+    await press('Save');
+
+    expect(screen.getByText('7.5 W · 0.5 h a day')).toBeOnTheScreen();
+  });
+
   it('refuses more than 24 hours a day at the field', async () => {
     await openPower();
     await press(/^Fridge/);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectBagProgress } from '@/redux/selectors/bagSelectors';
 import { spacing } from '@/theme';
@@ -23,7 +24,9 @@ interface BagCardProps {
 export function BagCard({ bag, onPress }: BagCardProps): ReactElement {
   const { colors } = useDesignTokens();
   const { formatPercent } = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   const progress = useStoreSelector((state) => selectBagProgress(state, bag.id));
+  const percent = <Typography variant="subheading">{formatPercent(progress.share)}</Typography>;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -31,9 +34,11 @@ export function BagCard({ bag, onPress }: BagCardProps): ReactElement {
         title={bag.name}
         subtitle={describeProgress(progress)}
         leading={<IconCircle {...BAG_APPEARANCES[bag.template]} size={48} />}
-        trailing={<Typography variant="subheading">{formatPercent(progress.share)}</Typography>}
+        trailing={!isNarrow && percent}
         hasChevron
-      />
+      >
+        {isNarrow && percent}
+      </ListRow>
       <ProgressBar share={progress.share} color={colors.tints.green.foreground} />
     </Card>
   );

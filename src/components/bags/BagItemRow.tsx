@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useThunkRunner } from '@/hooks/useThunkRunner';
@@ -31,6 +32,7 @@ export const BagItemRow = memo(function BagItemRow({
   const { formatNumber } = useFormatter();
   const { haptics } = useServices();
   const runThunk = useThunkRunner();
+  const isNarrow = useIsNarrowLayout();
   const startDrag = useStartDrag();
   const item = useStoreSelector((state) => selectBagItem(state, itemId));
   // Shows the new state before the write commits, and the stored state again if it fails.
@@ -55,12 +57,18 @@ export const BagItemRow = memo(function BagItemRow({
         style={[styles.checkbox, { minHeight: controlHeight }]}
       >
         <CheckMark isChecked={isPacked} color={colors.tints.green.foreground} />
-        <Typography variant="bodyStrong" isSecondary={isPacked} style={styles.name}>
-          {item.name}
-        </Typography>
-        {item.qty !== 1 && (
-          <Typography variant="caption">×&nbsp;{formatNumber(item.qty)}</Typography>
-        )}
+        <View style={[styles.text, !isNarrow && styles.inlineText]}>
+          <Typography
+            variant="bodyStrong"
+            isSecondary={isPacked}
+            style={!isNarrow && styles.inlineName}
+          >
+            {item.name}
+          </Typography>
+          {item.qty !== 1 && (
+            <Typography variant="caption">×&nbsp;{formatNumber(item.qty)}</Typography>
+          )}
+        </View>
       </Touchable>
       <IconButton
         icon="moreVertical"
@@ -81,5 +89,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1 },
+  text: { flex: 1 },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineName: { flex: 1 },
 });

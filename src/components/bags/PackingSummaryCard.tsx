@@ -18,7 +18,7 @@ function getProgressMessage({ share }: PackingProgress): string {
   if (share < 0.5) return 'A good start. Each item adds to your readiness.';
   if (share === 0.5) return 'Halfway there. Each item adds to your readiness.';
   if (share < 1) return 'Over halfway. Each item adds to your readiness.';
-  return 'Ready to go. Recheck it about twice a year.';
+  return 'Ready to go. Recheck twice a year.';
 }
 
 export function PackingSummaryCard({ bagId }: { bagId: number }): ReactElement {

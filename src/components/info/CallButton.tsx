@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { buildTelUrl } from '@/domain/phone';
+import { buildTelUrl, formatPhone } from '@/domain/phone';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast } from '@/services/toasts';
@@ -20,7 +20,10 @@ export function CallButton({ name, phone }: CallButtonProps): ReactElement {
     try {
       await services.phone.openDialer(buildTelUrl(phone));
     } catch (error) {
-      showErrorToast(error, `The call could not be started. You can dial ${phone} on any phone.`);
+      showErrorToast(
+        error,
+        `The call could not be started. You can dial ${formatPhone(phone)} on any phone.`,
+      );
     }
   }
 

@@ -32,10 +32,7 @@ export function ContactOrderSheet({ onClose }: { onClose: () => void }): ReactEl
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <Typography isSecondary>
-        Put the person you would call first at the top. Outage Mode and the paper copy use this
-        order.
-      </Typography>
+      <Typography isSecondary>Outage Mode and the paper copy use this order.</Typography>
       <CardList>
         {contacts.map(({ id, name, relation }, index) => (
           <ListRow

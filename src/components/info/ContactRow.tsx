@@ -1,25 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
+import { describeContact } from '@/domain/phone';
 import type { Contact } from '@/types/info';
 
 import { ListRow } from '../ui/ListRow';
+import { CallButton } from './CallButton';
 import { InitialCircle } from './InitialCircle';
 
 interface ContactRowProps {
   contact: Contact;
-  action: ReactNode;
   onPress?: () => void;
 }
 
-export function ContactRow({ contact, action, onPress }: ContactRowProps): ReactElement {
-  const { name, relation, phone } = contact;
-
+export function ContactRow({ contact, onPress }: ContactRowProps): ReactElement {
   return (
     <ListRow
-      title={name}
-      subtitle={relation ? `${relation} · ${phone}` : phone}
-      leading={<InitialCircle name={name} tint="primary" />}
-      action={action}
+      title={contact.name}
+      subtitle={describeContact(contact)}
+      leading={<InitialCircle name={contact.name} tint="primary" />}
+      action={<CallButton name={contact.name} phone={contact.phone} />}
       onPress={onPress}
     />
   );

@@ -8,8 +8,7 @@ import { EmptyPanel } from '../common/EmptyPanel';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { Notice } from '../ui/Notice';
-import { CallButton } from './CallButton';
-import { ContactEditor } from './ContactEditor';
+import { ContactEditorSheet } from './ContactEditorSheet';
 import { ContactOrderSheet } from './ContactOrderSheet';
 import { ContactRow } from './ContactRow';
 
@@ -34,7 +33,6 @@ export function ContactsTab(): ReactElement {
               <ContactRow
                 key={contact.id}
                 contact={contact}
-                action={<CallButton name={contact.name} phone={contact.phone} />}
                 onPress={() => setEditor({ contact })}
               />
             ))}
@@ -46,7 +44,7 @@ export function ContactsTab(): ReactElement {
           <Notice message="Someone outside your area is often easier to reach when local lines are busy." />
         </>
       )}
-      {editor && <ContactEditor contact={editor.contact} onClose={() => setEditor(null)} />}
+      {editor && <ContactEditorSheet contact={editor.contact} onClose={() => setEditor(null)} />}
       {isReordering && <ContactOrderSheet onClose={() => setIsReordering(false)} />}
     </>
   );

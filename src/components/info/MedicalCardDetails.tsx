@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EMPTY_FACT_TEXT, listMedicalFacts, type MedicalFact } from '@/domain/medicalFacts';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
-import { radii, spacing, type TintName } from '@/theme';
+import { MAX_FONT_SCALES, radii, spacing, type TintName } from '@/theme';
 import type { MedicalCard } from '@/types/info';
 
 import { Icon } from '../ui/Icon';
@@ -30,7 +30,12 @@ export function MedicalCardDetails({ card }: { card: MedicalCard }): ReactElemen
           <View key={field} accessible style={[styles.fact, { backgroundColor: background }]}>
             <View style={styles.labelRow}>
               <Icon name={icon} color={foreground} />
-              <Typography variant="bodyStrong" color={foreground} style={styles.label}>
+              <Typography
+                variant="bodyStrong"
+                color={foreground}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                style={styles.label}
+              >
                 {label}
               </Typography>
             </View>

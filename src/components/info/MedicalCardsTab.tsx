@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Typography } from '../ui/Typography';
 import { InitialCircle } from './InitialCircle';
-import { MedicalCardEditor } from './MedicalCardEditor';
+import { MedicalCardEditorSheet } from './MedicalCardEditorSheet';
 
 export function MedicalCardsTab(): ReactElement {
   const navigation = useNavigation();
@@ -39,9 +39,11 @@ export function MedicalCardsTab(): ReactElement {
                 hasChevron
                 onPress={() => navigation.navigate('MedicalCard', { cardId: card.id })}
               >
-                <Typography variant="caption" numberOfLines={2}>
-                  {summarizeMedicalCard(card)}
-                </Typography>
+                {summarizeMedicalCard(card).map((line) => (
+                  <Typography key={line} variant="caption" numberOfLines={1}>
+                    {line}
+                  </Typography>
+                ))}
               </ListRow>
             ))}
           </CardList>
@@ -51,10 +53,10 @@ export function MedicalCardsTab(): ReactElement {
             variant="outline"
             onPress={() => setIsAdding(true)}
           />
-          <Notice message="Open a card to show it to a helper in large type. Cards are not locked, so keep anything private in the vault." />
+          <Notice message="Open a card to show it to a helper. Cards are not locked, so keep private notes in the vault." />
         </>
       )}
-      {isAdding && <MedicalCardEditor onClose={() => setIsAdding(false)} />}
+      {isAdding && <MedicalCardEditorSheet onClose={() => setIsAdding(false)} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { EmptyPanel } from '../common/EmptyPanel';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { RouteCard } from './RouteCard';
-import { RouteEditor } from './RouteEditor';
+import { RouteEditorSheet } from './RouteEditorSheet';
 
 export function RoutesTab(): ReactElement {
   const routes = useStoreSelector(selectRoutes);
@@ -32,7 +32,7 @@ export function RoutesTab(): ReactElement {
           <Notice message="Try each route together once. If local authorities name a different way, follow theirs." />
         </>
       )}
-      {editor && <RouteEditor route={editor.route} onClose={() => setEditor(null)} />}
+      {editor && <RouteEditorSheet route={editor.route} onClose={() => setEditor(null)} />}
     </>
   );
 }

@@ -43,6 +43,11 @@ export function ShortcutCard({
 
 const styles = StyleSheet.create({
   halfWidthCard: { flex: 1, gap: spacing.sm },
-  fullWidthCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fullWidthCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   text: { flexShrink: 1 },
 });

@@ -1,13 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeContact } from '@/domain/phone';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectOrderedContacts } from '@/redux/selectors/infoSelectors';
 import { selectRegion } from '@/redux/selectors/recordSelectors';
 import { showErrorToast } from '@/services/toasts';
 import { spacing } from '@/theme';
-import type { Contact } from '@/types/info';
 
 import { CallButton } from '../info/CallButton';
 import { Button } from '../ui/Button';
@@ -17,11 +17,6 @@ import { Typography } from '../ui/Typography';
 import { OutageSection } from './OutageSection';
 
 const OK_MESSAGE = 'Our power is out, but we’re OK. We’ll be in touch when we can.';
-
-/** Uses no-break spaces in the number, so that it stays on one line. */
-function formatContactSubtitle({ relation, phone }: Contact): string {
-  return [relation, phone.replace(/ /g, '\u00A0')].filter(Boolean).join(' · ');
-}
 
 export function CallSection(): ReactElement {
   const { phone } = useServices();
@@ -57,7 +52,7 @@ export function CallSection(): ReactElement {
           <Fragment key={contact.id}>
             <ListRow
               title={contact.name}
-              subtitle={formatContactSubtitle(contact)}
+              subtitle={describeContact(contact)}
               action={<CallButton name={contact.name} phone={contact.phone} />}
             />
             <Divider />

@@ -58,12 +58,13 @@ export function FoodCountdown({ outage, appliance, onPress }: FoodCountdownProps
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible role="timer" aria-label={label}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable aria-label={label} onPress={onPress}>
       {content}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { fixedColors, spacing } from '@/theme';
 
 import { Card } from '../ui/Card';
@@ -15,6 +16,7 @@ const MIN_WIDTH_FOR_INLINE_ICON = 360;
 export function LightButtons(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useDesignTokens();
+  const isNarrow = useIsNarrowLayout();
   const isIconInline = useWindowDimensions().width >= MIN_WIDTH_FOR_INLINE_ICON;
 
   return (
@@ -32,9 +34,9 @@ export function LightButtons(): ReactElement {
       <Card
         accessibilityLabel="Night light"
         onPress={() => navigation.navigate('ScreenLight', { mode: 'nightLight' })}
-        style={styles.button}
+        style={[styles.button, isNarrow && isIconInline && styles.inlineIcon]}
       >
-        <Icon name="moon" color={colors.text} size={24} />
+        <Icon name="moon" color={colors.text} size={28} />
         <Typography variant="button">Night light</Typography>
       </Card>
     </View>

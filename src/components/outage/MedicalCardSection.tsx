@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useStoreSelector } from '@/hooks/useStore';
+import { selectMedicalCards } from '@/redux/selectors/infoSelectors';
 
 import { MedicalCardDetails } from '../info/MedicalCardDetails';
 import { RecordListSection } from './RecordListSection';
 
 export function MedicalCardSection(): ReactElement {
-  const cards = useStoreSelector((state) => state.records.medicalCards);
+  const cards = useStoreSelector(selectMedicalCards);
 
   return (
     <RecordListSection

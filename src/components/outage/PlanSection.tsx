@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useStoreSelector } from '@/hooks/useStore';
+import { selectPlanBody } from '@/redux/selectors/infoSelectors';
 
 import { Sheet } from '../layout/Sheet';
 import { TextLink } from '../ui/TextLink';
@@ -12,7 +13,7 @@ const MAX_INLINE_LENGTH = 280;
 const MAX_INLINE_LINE_COUNT = 6;
 
 export function PlanSection(): ReactElement {
-  const body = useStoreSelector((state) => state.records.plan?.body.trim() ?? '');
+  const body = useStoreSelector(selectPlanBody).trim();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isTruncated =
     body.length > MAX_INLINE_LENGTH || body.split('\n').length > MAX_INLINE_LINE_COUNT;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useStoreSelector } from '@/hooks/useStore';
+import { selectRoutes } from '@/redux/selectors/infoSelectors';
 
 import { RouteDetails } from '../info/RouteDetails';
 import { RecordListSection } from './RecordListSection';
 
 export function RouteSection(): ReactElement {
-  const routes = useStoreSelector((state) => state.records.routes);
+  const routes = useStoreSelector(selectRoutes);
 
   return (
     <RecordListSection

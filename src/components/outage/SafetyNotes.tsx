@@ -17,7 +17,9 @@ export function SafetyNotes(): ReactElement {
     <>
       {SAFETY_NOTES.map(({ key, title, body, source }) => (
         <OutageSection key={key} icon={NOTE_ICONS[key] ?? 'info'} title={title}>
-          <Typography>{body}</Typography>
+          {body.split('\n').map((paragraph) => (
+            <Typography key={paragraph}>{paragraph}</Typography>
+          ))}
           <Typography variant="caption">Source: {source}</Typography>
         </OutageSection>
       ))}

@@ -38,7 +38,7 @@ export function LoadEditorSheet({ load, onClose }: LoadEditorSheetProps): ReactE
 
   async function deleteLoad(id: number): Promise<void> {
     await dispatch(deletePowerLoad(id));
-    showToast('Deleted');
+    showToast('Load deleted');
     onClose();
   }
 

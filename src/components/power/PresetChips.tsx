@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { normalizeForSearch } from '@/domain/text';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -24,6 +25,7 @@ export function PresetChips<Preset extends { name: string }>({
   getIcon,
   onSelect,
 }: PresetChipsProps<Preset>): ReactElement | null {
+  const isShort = useIsShortLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const isPresetName = presets.some(({ name }) => name === typedName);
   const query = isPresetName ? '' : normalizeForSearch(typedName);
@@ -39,7 +41,7 @@ export function PresetChips<Preset extends { name: string }>({
       <Typography variant="label" isSecondary>
         Or start from typical values
       </Typography>
-      <ChipRow>
+      <ChipRow isScrollable={isShort && !isExpanded}>
         {visiblePresets.map((preset) => (
           <Chip
             key={preset.name}

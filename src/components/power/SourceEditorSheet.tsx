@@ -51,7 +51,7 @@ export function SourceEditorSheet({ source, onClose }: SourceEditorSheetProps): 
 
   async function deleteSource(id: number): Promise<void> {
     await dispatch(deletePowerSource(id));
-    showToast('Deleted');
+    showToast('Battery deleted');
     onClose();
   }
 

@@ -42,9 +42,9 @@ function getSupplyStep({ waterDays, foodDays }: Runway): string {
   return waterDays < foodDays ? 'Add more water' : 'Add more food';
 }
 
-function describeSupplies(runway: Runway, { formatTenths }: Formatter): PartDescription {
+function describeSupplies(runway: Runway, { formatDays }: Formatter): PartDescription {
   return {
-    status: `${formatTenths(runway.overallDays)} days, goal ${TARGET_DAYS}`,
+    status: `${formatDays(runway.overallDays)} · goal ${TARGET_DAYS} days`,
     step: getSupplyStep(runway),
     goal: `Reaching ${TARGET_DAYS} days of water and food`,
     destination: { name: 'Supplies' },
@@ -71,7 +71,7 @@ function describePower(hours: number | null, { formatHours }: Formatter): PartDe
     status:
       hours === null
         ? 'No essential load yet'
-        : `${formatHours(hours)}, goal ${POWER_GOAL_HOURS} h`,
+        : `${formatHours(hours)} · goal ${POWER_GOAL_HOURS} h`,
     step: hours === null ? 'Add an essential load' : 'Charge or add a battery',
     goal: `Reaching ${POWER_GOAL_HOURS} hours of backup power`,
     destination: { name: 'Power' },

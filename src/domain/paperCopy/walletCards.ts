@@ -28,7 +28,7 @@ function renderFactText(text: string): Html {
 
 function renderContactRow({ name, relation, phone }: Contact): Html {
   return html`<div class="card-row">
-    <p class="card-contact"><b>${name}</b> ${relation}</p>
+    <p class="card-contact"><b>${name}</b> ${relation && `· ${relation}`}</p>
     <p class="card-phone">${phone}</p>
   </div>`;
 }

@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { BagChecklist } from '@/components/bags/BagChecklist';
@@ -8,14 +8,13 @@ import { BagMenuButton } from '@/components/bags/BagMenuButton';
 import { EmptyPanel } from '@/components/common/EmptyPanel';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Button } from '@/components/ui/Button';
+import { useGoBackWhenDeleted } from '@/hooks/useGoBackWhenDeleted';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectBagItemIds, selectGoBag } from '@/redux/selectors/bagSelectors';
 import type { BagItem } from '@/types/bags';
 import type { RouteParamList } from '@/types/navigation';
 
 export function BagDetailScreen(): ReactElement | null {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { bagId } = useRoute<RouteProp<RouteParamList, 'BagDetail'>>().params;
   const bag = useStoreSelector((state) => selectGoBag(state, bagId));
   // Comparing the ids keeps the list from rendering when only an item's fields change.
@@ -24,9 +23,7 @@ export function BagDetailScreen(): ReactElement | null {
   const addItem = (): void => setEditor({});
   const hasItems = itemIds.length > 0;
 
-  useEffect(() => {
-    if (!bag && isFocused) navigation.goBack();
-  }, [bag, isFocused, navigation]);
+  useGoBackWhenDeleted(bag);
 
   if (!bag) return null;
 

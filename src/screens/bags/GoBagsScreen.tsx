@@ -39,7 +39,7 @@ export function GoBagsScreen(): ReactElement {
           <Button label="New bag" icon="add" variant="outline" onPress={openSheet} />
         </>
       )}
-      <Notice message="Much of a go-bag is probably in your home already. Keep it near the door, where everyone can find it." />
+      <Notice message="Start with what you already own, and keep each bag where everyone can find it." />
       {isSheetOpen && <NewBagSheet onCreated={openBag} onClose={() => setIsSheetOpen(false)} />}
     </TabScreen>
   );

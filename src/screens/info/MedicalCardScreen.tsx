@@ -1,33 +1,29 @@
-import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CallButton } from '@/components/info/CallButton';
 import { ContactRow } from '@/components/info/ContactRow';
 import { MedicalCardDetails } from '@/components/info/MedicalCardDetails';
-import { MedicalCardEditor } from '@/components/info/MedicalCardEditor';
+import { MedicalCardEditorSheet } from '@/components/info/MedicalCardEditorSheet';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Typography } from '@/components/ui/Typography';
+import { useGoBackWhenDeleted } from '@/hooks/useGoBackWhenDeleted';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectMedicalCards, selectOrderedContacts } from '@/redux/selectors/infoSelectors';
 import { spacing } from '@/theme';
 import type { RouteParamList } from '@/types/navigation';
 
 export function MedicalCardScreen(): ReactElement | null {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { cardId } = useRoute<RouteProp<RouteParamList, 'MedicalCard'>>().params;
   const card = useStoreSelector(selectMedicalCards).find(({ id }) => id === cardId);
   const contacts = useStoreSelector(selectOrderedContacts);
   const [isEditing, setIsEditing] = useState(false);
 
-  useEffect(() => {
-    if (!card && isFocused) navigation.goBack();
-  }, [card, isFocused, navigation]);
+  useGoBackWhenDeleted(card);
 
   if (!card) return null;
   return (
@@ -48,16 +44,12 @@ export function MedicalCardScreen(): ReactElement | null {
           <SectionHeading title="Who to call" />
           <CardList>
             {contacts.map((contact) => (
-              <ContactRow
-                key={contact.id}
-                contact={contact}
-                action={<CallButton name={contact.name} phone={contact.phone} />}
-              />
+              <ContactRow key={contact.id} contact={contact} />
             ))}
           </CardList>
         </>
       )}
-      {isEditing && <MedicalCardEditor card={card} onClose={() => setIsEditing(false)} />}
+      {isEditing && <MedicalCardEditorSheet card={card} onClose={() => setIsEditing(false)} />}
     </DetailScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { SwitchRow } from '@/components/form/SwitchRow';
@@ -19,6 +18,7 @@ import { Typography } from '@/components/ui/Typography';
 import { DISCLAIMER } from '@/content/disclaimer';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { DesignTokensContext } from '@/hooks/useDesignTokens';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useOutageDisplay } from '@/hooks/useOutageDisplay';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useThunkRunner } from '@/hooks/useThunkRunner';
@@ -27,16 +27,13 @@ import { endOutage, reopenOutage } from '@/redux/thunks/outageThunks';
 import { showToast } from '@/services/toasts';
 import { outageTokens } from '@/theme';
 
-/** The window height, at normal text size, that shows the lights below both timers. */
-const MIN_HEIGHT_FOR_TIMERS_FIRST = 720;
-
 export function OutageModeScreen(): ReactElement {
   const navigation = useNavigation();
   const runThunk = useThunkRunner();
   const outage = useStoreSelector(selectOpenOutage);
   const [isSleepAllowed, setIsSleepAllowed] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const areLightsFirst = height / fontScale < MIN_HEIGHT_FOR_TIMERS_FIRST;
+  // Keeps the lights visible without scrolling.
+  const areLightsFirst = useIsShortLayout();
 
   // A reset also clears the history, so that Back cannot return to an outage screen.
   function returnToDashboard(): void {
@@ -50,7 +47,7 @@ export function OutageModeScreen(): ReactElement {
   async function endAndLeave(outageId: number): Promise<void> {
     if (!(await runThunk(endOutage()))) return;
     returnToDashboard();
-    showToast('Outage ended. When you can, update your supplies and recharge.', {
+    showToast('Outage ended. Time to update your supplies and recharge.', {
       label: 'Undo',
       onPress: () => undoEnding(outageId),
     });

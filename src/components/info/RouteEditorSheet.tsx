@@ -10,13 +10,13 @@ import { routeSchema } from '@/validations/info';
 import { FormTextField } from '../form/FormTextField';
 import { EditorSheet } from '../layout/EditorSheet';
 
-interface RouteEditorProps {
-  /** Omitted for a new route. */
+interface RouteEditorSheetProps {
+  /** Absent when adding. */
   route?: EvacuationRoute;
   onClose: () => void;
 }
 
-export function RouteEditor({ route, onClose }: RouteEditorProps): ReactElement {
+export function RouteEditorSheet({ route, onClose }: RouteEditorSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const { control, formState, handleSubmit, setFocus } = useZodForm(routeSchema, {
     name: route?.name ?? '',
@@ -26,7 +26,7 @@ export function RouteEditor({ route, onClose }: RouteEditorProps): ReactElement 
 
   return (
     <EditorSheet
-      title={route ? 'Edit route' : 'New route'}
+      title={route ? 'Edit route' : 'Add a route'}
       isDirty={formState.isDirty}
       onClose={onClose}
       onSave={handleSubmit(async (values) => {

@@ -17,13 +17,16 @@ const BLOOD_TYPE_CHOICES: Choice<string>[] = [
   ...['O+', 'O-', 'A+', 'A-', 'B+', 'B-', 'AB+', 'AB-'].map((value) => ({ value, label: value })),
 ];
 
-interface MedicalCardEditorProps {
-  /** Omitted for a new card. */
+interface MedicalCardEditorSheetProps {
+  /** Absent when adding. */
   card?: MedicalCard;
   onClose: () => void;
 }
 
-export function MedicalCardEditor({ card, onClose }: MedicalCardEditorProps): ReactElement {
+export function MedicalCardEditorSheet({
+  card,
+  onClose,
+}: MedicalCardEditorSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const { control, formState, handleSubmit, setFocus } = useZodForm(medicalCardFormSchema, {
     person: card?.person ?? '',
@@ -35,7 +38,7 @@ export function MedicalCardEditor({ card, onClose }: MedicalCardEditorProps): Re
 
   return (
     <EditorSheet
-      title={card ? 'Edit medical card' : 'New medical card'}
+      title={card ? 'Edit medical card' : 'Add a medical card'}
       isDirty={formState.isDirty}
       onClose={onClose}
       onSave={handleSubmit(async (values) => {
@@ -83,7 +86,7 @@ export function MedicalCardEditor({ card, onClose }: MedicalCardEditorProps): Re
         control={control}
         name="allergies"
         label="Allergies"
-        placeholder="Medicines, foods, stings. Write “None” if there are none."
+        placeholder="Medicines, foods, stings, or “None”"
         autoCorrect={false}
         multiline
       />

@@ -12,13 +12,13 @@ import { contactFormSchema } from '@/validations/info';
 import { FormTextField } from '../form/FormTextField';
 import { EditorSheet } from '../layout/EditorSheet';
 
-interface ContactEditorProps {
-  /** Omitted for a new contact. */
+interface ContactEditorSheetProps {
+  /** Absent when adding. */
   contact?: Contact;
   onClose: () => void;
 }
 
-export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactElement {
+export function ContactEditorSheet({ contact, onClose }: ContactEditorSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const { control, formState, handleSubmit, setFocus } = useZodForm(contactFormSchema, {
     name: contact?.name ?? '',
@@ -29,7 +29,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
 
   return (
     <EditorSheet
-      title={contact ? 'Edit contact' : 'New contact'}
+      title={contact ? 'Edit contact' : 'Add a contact'}
       isCompact
       isDirty={formState.isDirty}
       onClose={onClose}
@@ -42,7 +42,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
         contact && {
           label: 'Delete contact',
           title: 'Delete this contact?',
-          message: `${contact.name} will be removed from your emergency contacts.`,
+          message: `“${contact.name}” will be removed from your emergency contacts.`,
           onDelete: async () => {
             await dispatch(deleteContact(contact.id));
             showToast('Contact deleted');
