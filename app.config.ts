@@ -118,6 +118,8 @@ const config: ExpoConfig = {
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     'react-native-quick-crypto',
+    // The interface is in English, and Android would mirror it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
   ],
 };
 

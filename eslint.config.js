@@ -88,6 +88,11 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             {
+              target: ['./App.tsx', './src/!(services)/**', './src/services/*'],
+              from: ['./src/services/device', './modules'],
+              message: 'Only index.ts imports the device services.',
+            },
+            {
               target: ['./src', './App.tsx', './index.ts'],
               from: ['./dev', './test', './bench', './relay'],
             },
@@ -117,7 +122,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              group: [...DEVICE_PACKAGES, '**/services/device/**'],
+              group: DEVICE_PACKAGES,
               message: 'Use the Services object that App receives.',
             },
           ],
@@ -131,7 +136,14 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['react', 'react-*', 'expo*'], message: 'This layer is pure.' }] },
+        {
+          patterns: [
+            {
+              group: ['react', 'react-*', 'expo*', '@reduxjs/*', ...DEVICE_PACKAGES],
+              message: 'This layer is pure.',
+            },
+          ],
+        },
       ],
     },
   },

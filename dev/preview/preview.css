@@ -6,7 +6,7 @@
 }
 
 /* As on a phone, text in a row breaks inside a long word instead of widening the row. */
-.phone [dir='auto'] {
+:where(.phone [dir='auto']) {
   min-width: 0;
 }
 

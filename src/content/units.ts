@@ -25,6 +25,8 @@ export const COUNT_UNITS: Readonly<Record<string, string>> = {
   canisters: 'canister',
 };
 
+export const DEFAULT_UNIT = 'items';
+
 export const LITERS_PER_US_GALLON = 3.785411784;
 export const KILOGRAMS_PER_POUND = 0.45359237;
 

@@ -43,7 +43,3 @@ export function describeExpiry(expiresOn: CalendarDate, today: CalendarDate): st
   if (dayCount === 0) return 'Expires today';
   return dayCount === 1 ? 'Expires tomorrow' : `Expires in ${dayCount} days`;
 }
-
-export function isExpiredStock(item: SupplyItem, today: CalendarDate): boolean {
-  return item.quantity > 0 && isExpired(item, today);
-}

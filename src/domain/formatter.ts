@@ -2,6 +2,7 @@ import { COUNT_UNITS, LITERS_PER_US_GALLON } from '@/content/units';
 import type { UnitSystem } from '@/types/preferences';
 import type { CalendarDate } from '@/types/primitives';
 
+import { createDateFormat, createUtcDateFormat } from './dateFormat';
 import { floorTo } from './rounding';
 
 /** Formats values for display in one locale and unit system. */
@@ -45,29 +46,20 @@ export function inflectUnit(unit: string, quantity: number): string {
 }
 
 export function createFormatter(languageTag: string, unitSystem: UnitSystem): Formatter {
-  // The interface is in English, so digits are Latin and the calendar is Gregorian in any locale.
   const createNumberFormat = (options: Intl.NumberFormatOptions): Intl.NumberFormat =>
     new Intl.NumberFormat(languageTag, { numberingSystem: 'latn', ...options });
-  const createDateFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-    new Intl.DateTimeFormat(languageTag, {
-      numberingSystem: 'latn',
-      calendar: 'gregory',
-      ...options,
-    });
 
   const numberFormat = createNumberFormat({ maximumFractionDigits: 2 });
   const volumeFormat = createNumberFormat({ maximumFractionDigits: 1 });
   const inputFormat = createNumberFormat({ maximumFractionDigits: 9, useGrouping: false });
   const tenthsFormat = createNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 });
-  // new Date(date) parses as UTC. Formatting in UTC too keeps the date when the time zone changes.
-  const dateFormat = createDateFormat({
-    timeZone: 'UTC',
+  const dateFormat = createUtcDateFormat(languageTag, {
     year: 'numeric',
     month: 'long',
     day: 'numeric',
   });
-  const monthDayFormat = createDateFormat({ timeZone: 'UTC', month: 'long', day: 'numeric' });
-  const shortMonthFormat = createDateFormat({ timeZone: 'UTC', month: 'short' });
+  const monthDayFormat = createUtcDateFormat(languageTag, { month: 'long', day: 'numeric' });
+  const shortMonthFormat = createUtcDateFormat(languageTag, { month: 'short' });
   const formatTenths = (value: number): string => tenthsFormat.format(floorTo(value, 1));
 
   return {
@@ -92,6 +84,6 @@ export function createFormatter(languageTag: string, unitSystem: UnitSystem): Fo
     formatShortMonth: (date) => shortMonthFormat.format(new Date(date)),
     // Created per call, because a format keeps the time zone that was current at its creation.
     formatTime: (instant) =>
-      createDateFormat({ hour: 'numeric', minute: '2-digit' }).format(instant),
+      createDateFormat(languageTag, { hour: 'numeric', minute: '2-digit' }).format(instant),
   };
 }

@@ -1,12 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
 import type { Destination } from '@/types/navigation';
 import type { CalendarDate } from '@/types/primitives';
 import type { Snapshot } from '@/types/snapshot';
 
-import { toLocalMidnight } from './calendar';
+import { countDaysBetween, toCalendarDate } from './calendar';
 import type { ExpiryCounts } from './expiry';
-import type { Formatter } from './formatter';
 import { LOW_CHARGE_PCT } from './power';
 import { getInfoStatus } from './readiness';
 
@@ -23,32 +20,23 @@ export interface NudgeInputs {
   records: Snapshot;
   expiryCounts: ExpiryCounts;
   today: CalendarDate;
-  formatter: Formatter;
 }
 
 type NudgeRule = (inputs: NudgeInputs) => Nudge | null;
 
-const findExpiryNudge: NudgeRule = ({
-  expiryCounts: { expiredCount, expiringCount },
-  formatter,
-}) => {
+const findExpiryNudge: NudgeRule = ({ expiryCounts: { expiredCount, expiringCount } }) => {
   const destination: Destination = { name: 'Supplies', params: { filter: 'expiring' } };
   if (expiringCount > 0) {
-    const subject = formatter.formatCount(expiringCount, 'supply expires', 'supplies expire');
     return {
-      message: `${subject} within 30 days. Now is a good time to use and replace.`,
+      message: 'Some of your stock expires within 30 days. Now is a good time to use it.',
       destination,
     };
   }
-  if (expiredCount > 0) {
-    const subject = formatter.formatCount(
-      expiredCount,
-      'supply is past its date',
-      'supplies are past their dates',
-    );
-    return { message: `${subject}. Clearing or replacing takes a moment.`, destination };
-  }
-  return null;
+  if (expiredCount === 0) return null;
+  return {
+    message: 'Some of your stock is past its date. Clearing or replacing it takes a moment.',
+    destination,
+  };
 };
 
 const findContactOrPlanNudge: NudgeRule = ({ records }) => {
@@ -90,10 +78,7 @@ const findBackupNudge: NudgeRule = ({ records: { preferences }, today }) => {
   if (preferences.lastBackupAt === null) {
     return { message: 'Save a backup, so that your lists can move to a new phone.', destination };
   }
-  const ageDays = differenceInCalendarDays(
-    toLocalMidnight(today),
-    new Date(preferences.lastBackupAt),
-  );
+  const ageDays = countDaysBetween(toCalendarDate(new Date(preferences.lastBackupAt)), today);
   if (ageDays <= BACKUP_INTERVAL_DAYS) return null;
   return {
     message: `Your last backup is ${ageDays} days old. A new one takes a moment.`,
@@ -139,7 +124,7 @@ const NUDGE_RULES = [
 
 const DEFAULT_NUDGE: Nudge = {
   message:
-    'Everything is up to date. A paper copy of your plan works even when your phone is flat.',
+    'Everything is up to date. A paper copy of your plan works even when your phone has no charge.',
   destination: { name: 'PaperCopy' },
 };
 

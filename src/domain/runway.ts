@@ -1,6 +1,6 @@
 import type { HouseholdMembers } from '@/types/household';
 import type { CalendarDate } from '@/types/primitives';
-import type { SupplyItem } from '@/types/supplies';
+import type { SupplyCategory, SupplyItem } from '@/types/supplies';
 
 import { calculateDailyNeeds, type WaterAndEnergy } from './needs';
 import { floorTo } from './rounding';
@@ -17,7 +17,12 @@ export type CountedItem = Pick<
   'quantity' | 'litersPerUnit' | 'kcalPerUnit' | 'expiresOn'
 >;
 
-/** The liters and calories in unexpired items. Only water and food items store those factors. */
+/** Only items of these categories store liters and calories. */
+export function isRunwayCategory(category: SupplyCategory): category is 'water' | 'food' {
+  return category === 'water' || category === 'food';
+}
+
+/** The liters and calories in unexpired items. */
 export function sumStock(supplies: readonly CountedItem[], today: CalendarDate): WaterAndEnergy {
   let liters = 0;
   let kcal = 0;

@@ -1,4 +1,4 @@
-import { COUNT_UNITS, VOLUME_UNITS, WEIGHT_UNITS } from '@/content/units';
+import { COUNT_UNITS, DEFAULT_UNIT, VOLUME_UNITS, WEIGHT_UNITS } from '@/content/units';
 
 /** Lowercase spellings of each stored unit, besides the unit itself and its singular. */
 const UNIT_SYNONYMS: Record<string, string[]> = {
@@ -48,4 +48,17 @@ export function getLitersPerVolumeUnit(unit: string): number | null {
 /** Accepts any known spelling. Null when `unit` is not a weight. */
 export function getGramsPerWeightUnit(unit: string): number | null {
   return GRAMS_BY_UNIT.get(normalizeUnit(unit)) ?? null;
+}
+
+/** True for a stored unit of volume or weight. */
+export function isMeasureUnit(unit: string): boolean {
+  return LITERS_BY_UNIT.has(unit) || GRAMS_BY_UNIT.has(unit);
+}
+
+/**
+ * Whether the liters and calories in one `unit` also hold for one `newUnit`. They do when the new
+ * unit only names what the default unit counted; the calories in a bag are not those in a gram.
+ */
+export function canKeepFactors(unit: string, newUnit: string): boolean {
+  return newUnit === unit || (unit === DEFAULT_UNIT && !isMeasureUnit(newUnit));
 }

@@ -1,4 +1,5 @@
 import { darkColors, lightColors, outageColors, type ThemeColors } from './colors';
+import { MIN_TOUCH_SIZE } from './spacing';
 import { outageTextStyles, standardTextStyles, type TextStyles } from './typography';
 
 export interface DesignTokens {
@@ -16,7 +17,7 @@ export const lightTokens: DesignTokens = {
   colors: lightColors,
   textStyles: standardTextStyles,
   controlHeight: 52,
-  touchSize: 48,
+  touchSize: MIN_TOUCH_SIZE,
 };
 
 export const darkTokens: DesignTokens = { ...lightTokens, colorScheme: 'dark', colors: darkColors };

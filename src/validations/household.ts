@@ -43,19 +43,27 @@ function getKilogramsPerUnit(unitSystem: UnitSystem): number {
   return unitSystem === 'us' ? KILOGRAMS_PER_POUND : 1;
 }
 
-export function createHouseholdFormSchema({
-  languageTag,
-  unitSystem,
-}: Formatter): z.ZodType<HouseholdMembers, HouseholdFormValues> {
+function convertToShownWeight(weightKg: number | null, unitSystem: UnitSystem): number | null {
+  return weightKg === null ? null : roundTo(weightKg / getKilogramsPerUnit(unitSystem), 2);
+}
+
+/** A weight that is shown rounded and left as it is keeps its exact value from `storedPets`. */
+export function createHouseholdFormSchema(
+  { languageTag, unitSystem }: Formatter,
+  storedPets: readonly Pet[] = [],
+): z.ZodType<HouseholdMembers, HouseholdFormValues> {
   const petSchema = z
     .object({
       type: z.enum(PET_TYPES),
       weight: createOptionalNumberField(languageTag, positiveAmountSchema),
     })
-    .transform(({ type, weight }) => ({
-      type,
-      weightKg: weight === null ? null : weight * getKilogramsPerUnit(unitSystem),
-    }));
+    .transform(({ type, weight }) => {
+      if (weight === null) return { type, weightKg: null };
+      const storedPet = storedPets.find(
+        (pet) => convertToShownWeight(pet.weightKg, unitSystem) === weight,
+      );
+      return { type, weightKg: storedPet?.weightKg ?? weight * getKilogramsPerUnit(unitSystem) };
+    });
   return z.object({ ...membersShape, pets: z.array(petSchema) });
 }
 
@@ -63,15 +71,12 @@ export function toHouseholdFormValues(
   { adults, children, pets }: HouseholdMembers,
   formatter: Formatter,
 ): HouseholdFormValues {
-  const kilogramsPerUnit = getKilogramsPerUnit(formatter.unitSystem);
   return {
     adults,
     children,
     pets: pets.map(({ type, weightKg }) => ({
       type,
-      weight: formatter.formatInput(
-        weightKg === null ? null : roundTo(weightKg / kilogramsPerUnit, 2),
-      ),
+      weight: formatter.formatInput(convertToShownWeight(weightKg, formatter.unitSystem)),
     })),
   };
 }

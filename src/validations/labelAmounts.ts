@@ -2,17 +2,19 @@ import { z } from 'zod';
 
 import { amountSchema, createNumberField, positiveAmountSchema } from './fields';
 
-/** The two numbers that a package label gives, such as calories per serving and servings. */
+/** Two numbers from a package label whose product is the content of the package. */
 export interface LabelAmounts<Value> {
-  first: Value;
-  second: Value;
+  /** The calories per 100 g or per serving, or the size of one bottle. */
+  rate: Value;
+  /** The weight, or the number of servings or bottles. */
+  multiplier: Value;
 }
 
 export function createLabelAmountsSchema(
   languageTag: string,
 ): z.ZodType<LabelAmounts<number>, LabelAmounts<string>> {
   return z.object({
-    first: createNumberField(languageTag, amountSchema),
-    second: createNumberField(languageTag, positiveAmountSchema),
+    rate: createNumberField(languageTag, amountSchema),
+    multiplier: createNumberField(languageTag, positiveAmountSchema),
   });
 }

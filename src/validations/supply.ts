@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { DEFAULT_UNIT } from '@/content/units';
 import type { DateOrder, DecimalSeparator } from '@/domain/input/localeConventions';
+import { isRunwayCategory } from '@/domain/runway';
 import { getLitersPerVolumeUnit, normalizeUnit } from '@/domain/units';
 import { SUPPLY_CATEGORIES, type SupplyFields, type SupplyInput } from '@/types/supplies';
 
@@ -16,8 +18,6 @@ import {
   positiveAmountSchema,
   shortTextSchema,
 } from './fields';
-
-const DEFAULT_UNIT = 'items';
 
 const categorySchema = z.enum(SUPPLY_CATEGORIES, 'Choose a category.');
 
@@ -61,7 +61,7 @@ export interface InputConventions {
   dateOrder?: DateOrder;
 }
 
-function getLitersFromUnit({
+export function getLitersFromUnit({
   category,
   unit,
 }: Pick<SupplyInput, 'category' | 'unit'>): number | null {
@@ -70,7 +70,7 @@ function getLitersFromUnit({
 
 /** Blanks the factors that the editor hides, so that their leftover text cannot block a save. */
 function clearHiddenFactors(values: SupplyFormValues): SupplyFormValues {
-  if (values.category !== 'water' && values.category !== 'food') {
+  if (!isRunwayCategory(values.category)) {
     return { ...values, litersPerUnit: '', kcalPerUnit: '' };
   }
   return getLitersFromUnit(values) === null ? values : { ...values, litersPerUnit: '' };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFoodItem } from '../support/builders';
-import { openTab, press, renderApp, typeInto } from '../support/renderApp';
+import { openTab, press, pressStepButton, renderApp, typeInto } from '../support/renderApp';
 import { buildPreferences } from '../support/testServices';
 
 it.each(['Use this pack', 'Skip for now'])(
@@ -14,9 +14,9 @@ it.each(['Use this pack', 'Skip for now'])(
     await press('More adults');
     await press('More children');
     await press('Add dog');
-    await press('Next');
-    await press('Next');
-    await press(packChoice);
+    await pressStepButton('Next');
+    await pressStepButton('Next');
+    await pressStepButton(packChoice);
 
     expect(screen.getByRole('button', { name: 'Add your first supply' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Runway: 0.0 days')).toBeOnTheScreen();

@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLocale } from '../../dev/fakes/system';
-import { press, pressSystemBack, relaunchApp, renderApp, typeInto } from '../support/renderApp';
+import {
+  press,
+  pressStepButton,
+  pressSystemBack,
+  relaunchApp,
+  renderApp,
+  typeInto,
+} from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
+
+const US_LOCALE = { languageTag: 'en-US', countryCode: 'US' };
 
 async function openHouseholdStep(deviceLocale = { languageTag: 'en-GB', countryCode: null }) {
   const locale = createFakeLocale();
@@ -13,12 +22,18 @@ async function openHouseholdStep(deviceLocale = { languageTag: 'en-GB', countryC
   return services;
 }
 
+async function skipRemainingSteps() {
+  await pressStepButton('Next');
+  await pressStepButton('Next');
+  await pressStepButton('Skip for now');
+}
+
 async function openPackStep() {
   const services = await openHouseholdStep();
   await press('More adults');
-  await press('Next');
+  await pressStepButton('Next');
   await press('Germany', 'radio');
-  await press('Next');
+  await pressStepButton('Next');
   return services;
 }
 
@@ -51,25 +66,31 @@ it('stays on the household step with a message for an invalid weight', async () 
   await press('Add cat');
   await typeInto('Cat weight, optional', '-4');
 
-  await press('Next');
+  await pressStepButton('Next');
 
   expect(screen.getByRole('alert')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('-4')).toBeOnTheScreen();
 });
 
-it('stores a weight in pounds as kilograms and defaults to US units on a US phone', async () => {
-  const services = await openHouseholdStep({ languageTag: 'en-US', countryCode: 'US' });
+it('defaults to the US region and US units on a US phone', async () => {
+  const services = await openHouseholdStep(US_LOCALE);
+
+  await skipRemainingSteps();
+
+  expect(await readStoredRecords(services)).toMatchObject({
+    household: { region: 'us-general' },
+    preferences: { unitSystem: 'us' },
+  });
+});
+
+it('stores a weight in pounds as kilograms', async () => {
+  const services = await openHouseholdStep(US_LOCALE);
   await press('Add dog');
   await typeInto('Dog weight, optional', '100');
 
-  await press('Next');
-  await press('Next');
-  await press('Skip for now');
+  await skipRemainingSteps();
 
-  expect(await readStoredRecords(services)).toMatchObject({
-    household: { region: 'us-general', pets: [{ type: 'dog', weightKg: expect.closeTo(45.359) }] },
-    preferences: { unitSystem: 'us' },
-  });
+  expect((await readStoredRecords(services)).household.pets[0].weightKg).toBeCloseTo(45.359);
 });
 
 it("previews the pack with this household's targets", async () => {
@@ -91,14 +112,23 @@ it('stays on the last step and says why when the write fails', async () => {
   const services = await openPackStep();
   failWrites(services);
 
-  await press('Use this pack');
+  await pressStepButton('Use this pack');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
 });
 
+it('advances one step on a double tap', async () => {
+  await openHouseholdStep();
+
+  await pressStepButton('Next');
+  await press('Next');
+
+  expect(screen.getByText('Where do you live?')).toBeOnTheScreen();
+});
+
 it('is not shown again after a relaunch', async () => {
   const services = await openPackStep();
-  await press('Use this pack');
+  await pressStepButton('Use this pack');
 
   await relaunchApp(services);
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { MEMBER_PACK_LINES } from '@/content/starterPacks';
 
-import { buildWaterItem } from '../support/builders';
+import { buildHousehold, buildWaterItem } from '../support/builders';
 import { press, pressSystemBack, renderApp } from '../support/renderApp';
-import { failWrites, readStoredRecords } from '../support/testServices';
+import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
 
 async function openSettings(records = {}) {
   const services = await renderApp(records);
@@ -72,6 +72,19 @@ describe('household', () => {
     await press('Save');
 
     expect((await readStoredRecords(services)).supplyItems).toMatchObject([{ targetQty: 224 }]);
+  });
+
+  it('keeps the exact weight of a pet that is shown in pounds', async () => {
+    const household = buildHousehold({ pets: [{ type: 'cat', weightKg: 4 }] });
+    const services = await openSettings({
+      household,
+      preferences: buildPreferences({ unitSystem: 'us' }),
+    });
+    await press(/^Household/);
+
+    await press('Save');
+
+    expect((await readStoredRecords(services)).household.pets).toEqual(household.pets);
   });
 
   it('offers the lines for a new pet', async () => {

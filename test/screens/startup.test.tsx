@@ -8,13 +8,16 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { launchApp, press, renderApp } from '../support/renderApp';
 import { createSeededServices, openConnection } from '../support/testServices';
 
-it('hides the splash screen and resets the root background', async () => {
+it('hides the splash screen', async () => {
   const services = await renderApp();
 
-  expect(services.systemUi).toMatchObject({
-    isSplashScreenHidden: true,
-    rootBackground: lightTokens.colors.background,
-  });
+  expect(services.systemUi.isSplashScreenHidden).toBe(true);
+});
+
+it("sets the root background to the theme's", async () => {
+  const services = await renderApp();
+
+  expect(services.systemUi.rootBackground).toBe(lightTokens.colors.background);
 });
 
 it('explains a corrupt database and writes nothing', async () => {

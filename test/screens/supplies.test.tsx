@@ -49,13 +49,19 @@ it('expands a line to its batches', async () => {
   expect(screen.getByRole('button', { name: /^8 cans/ })).toHaveTextContent(/June 30, 2028/);
 });
 
+it('marks a line with expired and unexpired batches as partly expired', async () => {
+  await openSupplies([buildFoodItem({ expiresOn: '2027-01-01' }), buildFoodItem()]);
+
+  expect(screen.getByText('Partly expired')).toBeOnTheScreen();
+});
+
 it('marks food without calories as not counted yet', async () => {
   await openSupplies([buildFoodItem({ kcalPerUnit: null })]);
 
   expect(screen.getByText('Not counted yet')).toBeOnTheScreen();
 });
 
-describe('finding', () => {
+describe('search and filters', () => {
   it('searches by name', async () => {
     await openSupplies();
 
@@ -136,6 +142,22 @@ describe('changing quantities', () => {
     await press('Clear all 2 expired');
 
     expect(listLineNames()).toEqual(['Beans']);
+  });
+
+  it('clears only the filtered location', async () => {
+    const batches = ['Garage', 'Kitchen'].map((storageLocation) =>
+      buildFoodItem({ expiresOn: '2027-01-01', storageLocation }),
+    );
+    const services = await openSupplies(batches);
+    await press(/^Expiring/, 'radio');
+    await press('Location');
+    await press('Garage');
+
+    await press('Clear expired Beans');
+
+    expect((await readStoredRecords(services)).supplyItems).toMatchObject([
+      { storageLocation: 'Kitchen' },
+    ]);
   });
 
   it('replaces expired stock with a new date', async () => {

@@ -20,8 +20,8 @@ async function openWaterEditor(records = {}) {
   return services;
 }
 
-async function openItemEditor(item) {
-  const services = await renderApp({ supplyItems: [item] });
+async function openItemEditor(item, records = {}) {
+  const services = await renderApp({ supplyItems: [item], ...records });
   await openTab('Supplies');
   await press(new RegExp(`^${item.name}`));
   return services;
@@ -53,7 +53,7 @@ describe('adding', () => {
     await press('Unit: L');
     await press('bottles', 'radio');
 
-    expect(screen.getByText('Not counted yet: add the liters in each')).toBeOnTheScreen();
+    expect(screen.getByText('Not counted yet: add the amount in each')).toBeOnTheScreen();
   });
 
   it('clears the liters when the category is not water or food', async () => {
@@ -64,6 +64,87 @@ describe('adding', () => {
     expect(await saveAndReadItems(services)).toMatchObject([
       { category: 'hygiene', litersPerUnit: null },
     ]);
+  });
+
+  it('does not count food as water after a change of category', async () => {
+    const services = await openWaterEditor();
+
+    await press('Food', 'radio');
+
+    expect(await saveAndReadItems(services)).toMatchObject([
+      { category: 'food', litersPerUnit: null },
+    ]);
+  });
+
+  it('does not carry the calories of a can over to grams', async () => {
+    await openItemEditor(buildFoodItem());
+
+    await press('Unit: cans');
+    await press('g', 'radio');
+
+    expect(screen.getByText('Not counted yet: add the calories in each')).toBeOnTheScreen();
+  });
+
+  it('takes the size of a bottle in fluid ounces with US units', async () => {
+    const services = await openWaterEditor({ preferences: buildPreferences({ unitSystem: 'us' }) });
+
+    await press('Unit: gal');
+    await press('bottles', 'radio');
+    await typeInto('Fl oz in each', '16.9');
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ litersPerUnit: 0.5 }]);
+  });
+
+  it('keeps exact liters when a size in fluid ounces is left as it is', async () => {
+    const item = buildWaterItem({ unit: 'jugs', litersPerUnit: 1.23456 });
+    const services = await openItemEditor(item, {
+      preferences: buildPreferences({ unitSystem: 'us' }),
+    });
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ litersPerUnit: 1.23456 }]);
+  });
+
+  it('takes the category of a fully typed catalog name', async () => {
+    await renderApp();
+    await press('Add food');
+    await typeInto('Name', 'flashlight');
+
+    fireEvent(screen.getByLabelText('Name'), 'blur');
+    await advanceTimers();
+
+    expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
+  });
+
+  it("suggests the household's own line and joins it", async () => {
+    const services = await renderApp({
+      supplyItems: [buildFoodItem({ name: 'Plum jam', quantity: 2 })],
+    });
+    await press('Add food');
+    await typeInto('Name', 'plu');
+
+    await press(/^Plum jam/);
+
+    expect(await saveAndReadItems(services)).toMatchObject([{ quantity: 3 }]);
+  });
+
+  it('marks catalog calories as a typical value', async () => {
+    await renderApp();
+    await press('Add food');
+    await typeInto('Name', 'white ri');
+
+    await press(/^White rice/);
+
+    expect(screen.getByText(/^Typical value: 1 kg bag/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ quantity: 27 }, 'Covers 2.0 days of food, of 2.0 in all'],
+    [{ quantity: 6, dailyUse: 2 }, 'Lasts 3.0 days'],
+    [{ expiresOn: '2027-01-01' }, 'Past its date, so it is not counted'],
+  ])('describes a stored item with %j', async (fields, expected) => {
+    await openItemEditor(buildFoodItem(fields));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('fills in the rest from a catalog suggestion', async () => {
@@ -141,18 +222,22 @@ describe('expiry', () => {
 });
 
 describe('reading a label', () => {
-  it('works out liters from a multipack', async () => {
-    const services = await openItemEditor(buildWaterItem());
+  it.each([
+    ['L', 1, { quantity: 24, unit: 'bottles', litersPerUnit: 0.5 }],
+    ['bottles', 30, { quantity: 30, unit: 'bottles', litersPerUnit: 0.5 }],
+    ['cases', 2, { quantity: 2, unit: 'cases', litersPerUnit: 12 }],
+  ])('applies a multipack to an item in %s with quantity %p', async (unit, quantity, expected) => {
+    const services = await openItemEditor(buildWaterItem({ unit, quantity }));
 
     await press('Read it off the label');
     await typeInto('Bottles in the pack', '24');
     await typeInto('Each bottle (mL)', '500');
     await press('Use this');
 
-    expect(await saveAndReadItems(services)).toMatchObject([{ unit: 'packs', litersPerUnit: 12 }]);
+    expect(await saveAndReadItems(services)).toMatchObject([expected]);
   });
 
-  it('works out calories from per 100 g and a weight', async () => {
+  it('calculates calories from per 100 g and a weight', async () => {
     await openItemEditor(buildFoodItem());
 
     await press('Read it off the label');
@@ -163,7 +248,7 @@ describe('reading a label', () => {
     expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('378');
   });
 
-  it('works out calories from servings', async () => {
+  it('calculates calories from servings', async () => {
     await openItemEditor(buildFoodItem());
 
     await press('Read it off the label');
@@ -176,7 +261,7 @@ describe('reading a label', () => {
   });
 });
 
-describe('bad input', () => {
+describe('invalid input', () => {
   it.each([
     ['Name', '  ', /Enter a name/],
     ['Quantity', '1,500', /1500 or 1.5/],
@@ -241,6 +326,16 @@ describe('closing and deleting', () => {
     await press(answer);
 
     expect((await readStoredRecords(services)).supplyItems).toHaveLength(expectedCount);
+  });
+
+  it('asks before a rename joins another line', async () => {
+    const item = buildFoodItem({ name: 'Navy beans' });
+    await openItemEditor(item, { supplyItems: [item, buildFoodItem()] });
+    await typeInto('Name', 'beans');
+
+    await press('Save');
+
+    expect(screen.getByText('Combine with “Beans”?')).toBeOnTheScreen();
   });
 
   it('adds a batch without touching the first', async () => {

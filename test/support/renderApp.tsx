@@ -63,3 +63,9 @@ export async function pressSystemBack() {
   await advanceTimers();
   return isHandled;
 }
+
+/** Presses a footer button of onboarding, which ignores touches just after a step appears. */
+export async function pressStepButton(name) {
+  await advanceTimers(300);
+  await press(name);
+}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useAndroidKeyboardHeight } from '@/hooks/useAndroidKeyboardHeight';
 import { DesignTokensContext, useDesignTokens } from '@/hooks/useDesignTokens';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectOpenOutage } from '@/redux/selectors/outageSelectors';
@@ -58,15 +59,13 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library moves a toast above the keyboard only on iOS.
+  const clearance = Math.max(BOTTOM_CLEARANCE, useAndroidKeyboardHeight() + spacing.sm);
   const isOutageOpen = useStoreSelector((state) => selectOpenOutage(state) !== undefined);
 
   return (
     <DesignTokensContext value={isOutageOpen ? outageTokens : darkTokens}>
-      <Toast
-        config={TOAST_CONFIG}
-        position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-      />
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + clearance} />
     </DesignTokensContext>
   );
 }

@@ -28,7 +28,7 @@ interface DaySegmentsProps {
 export function DaySegments({ id, days, color }: DaySegmentsProps): ReactElement {
   const shownDays = Math.min(days, TARGET_DAYS);
   const fillWidth = useEasedValue(shownDays * SEGMENT_WIDTH + Math.floor(shownDays) * GAP);
-  const fillProps = useAnimatedProps(() => ({ width: fillWidth.get() }));
+  const fillProps = useAnimatedProps(() => ({ width: Math.max(fillWidth.get(), 0) }));
 
   return (
     <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 
@@ -10,8 +11,13 @@ export function FieldError({
   message: string | null | undefined;
 }): ReactElement | null {
   const { colors } = useDesignTokens();
-  if (!message) return null;
 
+  useEffect(() => {
+    // aria-live works only on Android.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
   return (
     <Typography role="alert" aria-live="polite" variant="caption" color={colors.danger}>
       {message}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -11,6 +11,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Typography } from '../ui/Typography';
 
 const STEP_COUNT = 3;
+/** The second tap of a double tap on Next would land on the following step's button. */
+const FOOTER_DELAY_MS = 300;
 
 interface StepFrameProps {
   stepNumber: number;
@@ -30,11 +32,19 @@ export function StepFrame({
   children,
 }: StepFrameProps): ReactElement {
   const { colors } = useDesignTokens();
+  const [isFooterReady, setIsFooterReady] = useState(false);
+
   useBackHandler(onBack);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsFooterReady(true), FOOTER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ScreenFrame
-      footer={footer}
+      footer={
+        <View style={[styles.footer, !isFooterReady && styles.ignoringTouches]}>{footer}</View>
+      }
       header={
         <View style={styles.header}>
           <View style={styles.navigation}>
@@ -59,6 +69,8 @@ export function StepFrame({
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
+  ignoringTouches: { pointerEvents: 'none' },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   navigation: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { createBlankFields, type EditorSubject } from '@/domain/supplies/editedFields';
+import { createBlankFields } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectUnitSystem } from '@/redux/selectors/recordSelectors';
 
@@ -15,7 +16,7 @@ interface NoEntriesPanelProps {
 
 export function NoEntriesPanel({ query, onShowCommon }: NoEntriesPanelProps): ReactElement {
   const unitSystem = useStoreSelector(selectUnitSystem);
-  const [editorSubject, setEditorSubject] = useState<EditorSubject | null>(null);
+  const [editorSubject, setEditorSubject] = useState<BatchDraft | null>(null);
   const name = query.trim();
 
   if (name === '') {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getExpiryNoticeEnd } from '@/domain/expiry';
-import type { EditorSubject } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { createBatchFields, sortByExpiry, type SupplyLine } from '@/domain/supplies/lines';
 import { describeBatch } from '@/domain/supplies/supplyText';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
@@ -20,7 +20,7 @@ const PAGE_SIZE = 20;
 
 interface BatchListProps {
   line: SupplyLine;
-  onOpenEditor: (subject: EditorSubject) => void;
+  onOpenEditor: (subject: BatchDraft) => void;
 }
 
 export function BatchList({ line, onOpenEditor }: BatchListProps): ReactElement {
@@ -39,6 +39,7 @@ export function BatchList({ line, onOpenEditor }: BatchListProps): ReactElement 
             title={formatter.formatQuantity(batch.quantity, batch.unit)}
             subtitle={describeBatch(batch, formatter)}
             badge={
+              batch.quantity > 0 &&
               batch.expiresOn !== null &&
               batch.expiresOn <= noticeEnd && <ExpiryBadge expiresOn={batch.expiresOn} />
             }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isExpiredStock } from '@/domain/expiry';
-import type { LineSection } from '@/domain/supplies/lineSearch';
+import { listExpiredIds, type LineSection } from '@/domain/supplies/lineSearch';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { selectToday } from '@/redux/selectors/recordSelectors';
@@ -9,18 +8,20 @@ import { clearExpiredBatches } from '@/redux/thunks/supplyThunks';
 
 import { Button } from '../ui/Button';
 
+interface ClearExpiredButtonProps {
+  sections: readonly LineSection[];
+  storageLocation: string | null;
+}
+
 /** Clears the expired stock of the lines that are shown. One batch has its own Clear button. */
 export function ClearExpiredButton({
   sections,
-}: {
-  sections: readonly LineSection[];
-}): ReactElement | null {
+  storageLocation,
+}: ClearExpiredButtonProps): ReactElement | null {
   const today = useStoreSelector(selectToday);
   const runUndoableChange = useUndoableChange();
-  const ids = sections
-    .flatMap(({ data }) => data.flatMap((line) => line.batches))
-    .filter((batch) => isExpiredStock(batch, today))
-    .map(({ id }) => id);
+  const batches = sections.flatMap(({ data }) => data.flatMap((line) => line.batches));
+  const ids = listExpiredIds(batches, storageLocation, today);
   if (ids.length < 2) return null;
 
   return (

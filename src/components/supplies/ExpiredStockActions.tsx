@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isExpiredStock } from '@/domain/expiry';
+import { listExpiredIds } from '@/domain/supplies/lineSearch';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { selectToday } from '@/redux/selectors/recordSelectors';
@@ -16,17 +16,19 @@ import { ReplacementDateSheet } from './ReplacementDateSheet';
 interface ExpiredStockActionsProps {
   name: string;
   batches: readonly SupplyItem[];
+  storageLocation: string | null;
 }
 
 /** Clears or replaces the expired batches among `batches`. */
 export function ExpiredStockActions({
   name,
   batches,
+  storageLocation,
 }: ExpiredStockActionsProps): ReactElement | null {
   const today = useStoreSelector(selectToday);
   const runUndoableChange = useUndoableChange();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
-  const ids = batches.filter((batch) => isExpiredStock(batch, today)).map(({ id }) => id);
+  const ids = listExpiredIds(batches, storageLocation, today);
   if (ids.length === 0) return null;
 
   return (

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import type { EditorSubject } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { searchLines } from '@/domain/supplies/lineSearch';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectLineSections } from '@/redux/selectors/supplyListSelectors';
@@ -22,7 +22,7 @@ const WINDOW_SIZE = 5;
 interface SupplyListProps {
   filter: LineFilter;
   onChangeFilter: (filter: LineFilter) => void;
-  onOpenEditor: (subject: EditorSubject) => void;
+  onOpenEditor: (subject: BatchDraft) => void;
 }
 
 export function SupplyList({
@@ -66,7 +66,9 @@ export function SupplyList({
             onChangeFilter={onChangeFilter}
             onChangeLocation={setStorageLocation}
           />
-          {filter === 'expiring' && <ClearExpiredButton sections={sections} />}
+          {filter === 'expiring' && (
+            <ClearExpiredButton sections={sections} storageLocation={storageLocation} />
+          )}
         </View>
       }
       ListEmptyComponent={
@@ -81,6 +83,7 @@ export function SupplyList({
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
           shouldOfferRotation={filter === 'expiring'}
+          storageLocation={storageLocation}
           onOpenEditor={onOpenEditor}
         />
       )}

@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import type { EditorSubject } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { isMissingFactor, type LineSummary } from '@/domain/supplies/lineSummaries';
 import { describeLine } from '@/domain/supplies/supplyText';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
@@ -28,7 +28,9 @@ interface SupplyRowProps {
   isFirst: boolean;
   isLast: boolean;
   shouldOfferRotation: boolean;
-  onOpenEditor: (subject: EditorSubject) => void;
+  /** The location filter, which also limits clearing and replacing. */
+  storageLocation: string | null;
+  onOpenEditor: (subject: BatchDraft) => void;
 }
 
 /** Summaries are rebuilt after every write, so they are compared by content. */
@@ -45,6 +47,7 @@ export const SupplyRow = memo(function SupplyRow({
   isFirst,
   isLast,
   shouldOfferRotation,
+  storageLocation,
   onOpenEditor,
 }: SupplyRowProps): ReactElement {
   const { head, batches, quantity, earliestExpiry, isExpiring, isBelowTarget, targetShare } =
@@ -99,7 +102,9 @@ export const SupplyRow = memo(function SupplyRow({
           </View>
         )}
       </ListRow>
-      {shouldOfferRotation && <ExpiredStockActions name={head.name} batches={batches} />}
+      {shouldOfferRotation && (
+        <ExpiredStockActions name={head.name} batches={batches} storageLocation={storageLocation} />
+      )}
       {hasBatches && isExpanded && <BatchList line={summary} onOpenEditor={onOpenEditor} />}
     </CardListCell>
   );

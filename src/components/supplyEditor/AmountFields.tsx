@@ -2,10 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { isRunwayCategory } from '@/domain/runway';
 import { findCatalogEntryByName } from '@/domain/supplies/catalogItems';
 import { describeCatalogEntry } from '@/domain/supplies/catalogText';
-import { getLitersPerVolumeUnit } from '@/domain/units';
+import { getSizeLabel } from '@/domain/supplies/containerSize';
+import { measureMultipack, type Multipack } from '@/domain/supplies/multipack';
+import { canKeepFactors, getLitersPerVolumeUnit, isMeasureUnit } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatContainerSize } from '@/validations/supplyEditor';
 
 import { FieldRow } from '../form/FieldRow';
 import { FormTextField } from '../form/FormTextField';
@@ -36,20 +40,25 @@ export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactEle
   const hasVolumeUnit = getLitersPerVolumeUnit(unit) !== null;
   const entry = category === 'food' ? findCatalogEntryByName(name) : undefined;
   const isTypicalValue =
-    entry !== undefined && kcalPerUnit === formatter.formatInput(entry.kcalPerUnit);
+    entry?.category === 'food' &&
+    entry.unit === unit &&
+    kcalPerUnit === formatter.formatInput(entry.kcalPerUnit);
 
   function changeUnit(newUnit: string): void {
-    // The liters in one gallon say nothing about one bottle.
-    const shouldClearLiters = category === 'water' && hasVolumeUnit;
-    fillFields(form, shouldClearLiters ? { unit: newUnit, litersPerUnit: '' } : { unit: newUnit });
+    const clearedFactors = canKeepFactors(unit, newUnit)
+      ? {}
+      : { litersPerUnit: '', kcalPerUnit: '' };
+    fillFields(form, { unit: newUnit, ...clearedFactors });
   }
 
-  function applyMultipack(liters: number, bottleCount: number): void {
-    const quantity = form.getValues('quantity') || '1';
+  function applyMultipack(multipack: Multipack): void {
+    const amount = measureMultipack(multipack, unit);
+    // A typed quantity still holds while the unit stays the same.
+    const typedQuantity = amount.unit === unit ? form.getValues('quantity') : '';
     fillFields(form, {
-      quantity,
-      unit: bottleCount === 1 ? 'bottles' : 'packs',
-      litersPerUnit: formatter.formatInput(liters),
+      quantity: typedQuantity || formatter.formatInput(amount.quantity),
+      unit: amount.unit,
+      litersPerUnit: formatContainerSize(amount.litersPerUnit, formatter),
     });
   }
 
@@ -69,7 +78,7 @@ export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactEle
           <FormTextField
             control={control}
             name="litersPerUnit"
-            label="Liters in each"
+            label={getSizeLabel(formatter.unitSystem)}
             keyboardType="decimal-pad"
           />
         )}
@@ -77,12 +86,12 @@ export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactEle
           <FormTextField
             control={control}
             name="kcalPerUnit"
-            label="Calories each"
+            label={isMeasureUnit(unit) ? `Calories per ${unit}` : 'Calories each'}
             keyboardType="decimal-pad"
           />
         )}
       </FieldRow>
-      {(category === 'water' || category === 'food') && (
+      {isRunwayCategory(category) && (
         <TextLink
           icon="calculator"
           label="Read it off the label"

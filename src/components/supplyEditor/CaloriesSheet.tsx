@@ -39,10 +39,10 @@ export function CaloriesSheet({ unit, onApply, onClose }: CaloriesSheetProps): R
   const [weightUnit, setWeightUnit] = useState<WeightUnit>(supplyWeightUnit ?? (isUs ? 'oz' : 'g'));
   const singularUnit = inflectUnit(unit, 1);
 
-  function calculateKcal({ first, second }: LabelAmounts<number>): number {
+  function calculateKcal({ rate, multiplier }: LabelAmounts<number>): number {
     return basis === 'weight'
-      ? calculateKcalByWeight(first, second, weightUnit)
-      : calculateKcalByServings(first, second);
+      ? calculateKcalByWeight(rate, multiplier, weightUnit)
+      : calculateKcalByServings(rate, multiplier);
   }
 
   return (
@@ -50,10 +50,10 @@ export function CaloriesSheet({ unit, onApply, onClose }: CaloriesSheetProps): R
       header={<SegmentedControl segments={BASES} value={basis} onChange={setBasis} />}
       labels={
         basis === 'weight'
-          ? { first: 'Calories per 100 g', second: `Weight (${weightUnit})` }
-          : { first: 'Calories per serving', second: 'Servings in each' }
+          ? { rate: 'Calories per 100 g', multiplier: `Weight (${weightUnit})` }
+          : { rate: 'Calories per serving', multiplier: 'Servings in each' }
       }
-      initialSecond={supplyWeightUnit ? '1' : ''}
+      initialMultiplier={supplyWeightUnit ? '1' : ''}
       describeResult={(amounts) =>
         `${formatter.formatNumber(calculateKcal(amounts))} kcal in each ${singularUnit}`
       }

@@ -28,6 +28,9 @@ export function CategoryField({ form }: { form: SupplyForm }): ReactElement {
       category: newCategory,
       unit: shouldFollowCategory ? getDefaultUnit(newCategory, unitSystem) : unit,
     });
+    // The other factor moves into the collapsed fields, where it would count unseen.
+    if (newCategory === 'water' && category !== 'water') fillFields(form, { kcalPerUnit: '' });
+    if (newCategory === 'food' && category !== 'food') fillFields(form, { litersPerUnit: '' });
   }
 
   return (

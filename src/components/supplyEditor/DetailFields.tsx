@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
+import { getSizeLabel } from '@/domain/supplies/containerSize';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectStorageLocations } from '@/redux/selectors/supplyListSelectors';
 
@@ -24,6 +26,7 @@ interface DetailFieldsProps {
 export function DetailFields({ form, isInitiallyExpanded }: DetailFieldsProps): ReactElement {
   const { control } = form;
   const { colors } = useDesignTokens();
+  const { unitSystem } = useFormatter();
   const locations = useStoreSelector(selectStorageLocations).slice(0, MAX_LOCATION_CHIP_COUNT);
   const category = useWatch({ control, name: 'category' });
   const { errors } = useFormState({ control });
@@ -75,7 +78,7 @@ export function DetailFields({ form, isInitiallyExpanded }: DetailFieldsProps): 
             <FormTextField
               control={control}
               name="litersPerUnit"
-              label="Liters in each"
+              label={getSizeLabel(unitSystem)}
               hint="For drinks, which also count as water"
               keyboardType="decimal-pad"
             />

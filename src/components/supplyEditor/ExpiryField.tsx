@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SHELF_LIVES } from '@/content/shelfLives';
 import { addCalendarMonths, toCalendarDate, toLocalMidnight } from '@/domain/calendar';
+import { formatDateInput } from '@/domain/input/formatDateInput';
 import { parseDate } from '@/domain/input/parseDate';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,10 +31,10 @@ export function ExpiryField({ form }: { form: SupplyForm }): ReactElement {
   const text = useWatch({ control: form.control, name: 'expiresOn' });
   const result = parseDate(text, formatter.languageTag);
   const date = 'value' in result ? result.value : null;
-  const understoodText = date && formatter.formatDate(date);
+  const understoodText = date && formatDateInput(date, formatter);
 
   function setDate(newDate: CalendarDate | null): void {
-    fillFields(form, { expiresOn: newDate ? formatter.formatDate(newDate) : '' });
+    fillFields(form, { expiresOn: newDate ? formatDateInput(newDate, formatter) : '' });
   }
 
   function confirmPicker(picked: Date): void {

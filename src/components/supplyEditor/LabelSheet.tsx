@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 
 interface LabelSheetProps {
   labels: LabelAmounts<string>;
-  initialSecond?: string;
+  initialMultiplier?: string;
   /** Shown above the two fields. */
   header?: ReactNode;
   /** Shown below the two fields. */
@@ -25,7 +25,7 @@ interface LabelSheetProps {
 /** Takes two numbers from a package label and shows what they work out to. */
 export function LabelSheet({
   labels,
-  initialSecond = '',
+  initialMultiplier = '',
   header,
   children,
   describeResult,
@@ -34,13 +34,17 @@ export function LabelSheet({
 }: LabelSheetProps): ReactElement {
   const { languageTag } = useFormatter();
   const schema = useMemo(() => createLabelAmountsSchema(languageTag), [languageTag]);
-  const { control, handleSubmit } = useZodForm(schema, { first: '', second: initialSecond });
+  const { control, handleSubmit, formState } = useZodForm(schema, {
+    rate: '',
+    multiplier: initialMultiplier,
+  });
   const { data: amounts } = schema.safeParse(useWatch({ control }));
 
   return (
     <EditorSheet
       title="Read it off the label"
       isCompact
+      isDirty={formState.isDirty}
       saveLabel="Use this"
       summary={amounts && <Notice icon="calculator" tint="blue" title={describeResult(amounts)} />}
       onClose={onClose}
@@ -53,14 +57,14 @@ export function LabelSheet({
       <FieldRow>
         <FormTextField
           control={control}
-          name="first"
-          label={labels.first}
+          name="rate"
+          label={labels.rate}
           keyboardType="decimal-pad"
         />
         <FormTextField
           control={control}
-          name="second"
-          label={labels.second}
+          name="multiplier"
+          label={labels.multiplier}
           keyboardType="decimal-pad"
         />
       </FieldRow>

@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { VOLUME_UNITS } from '@/content/units';
-import { calculateMultipackLiters } from '@/domain/supplies/labelAmounts';
+import {
+  calculateMultipackLiters,
+  createMultipack,
+  type Multipack,
+} from '@/domain/supplies/multipack';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ChoiceChips } from '../form/ChoiceChips';
@@ -15,7 +19,7 @@ const UNIT_CHOICES = (Object.keys(VOLUME_UNITS) as VolumeUnit[]).map((value) => 
 }));
 
 interface MultipackSheetProps {
-  onApply: (liters: number, bottleCount: number) => void;
+  onApply: (multipack: Multipack) => void;
   onClose: () => void;
 }
 
@@ -27,13 +31,11 @@ export function MultipackSheet({ onApply, onClose }: MultipackSheetProps): React
 
   return (
     <LabelSheet
-      labels={{ first: 'Bottles in the pack', second: `Each bottle (${sizeUnit})` }}
-      describeResult={({ first, second }) =>
-        `${formatter.formatQuantity(calculateMultipackLiters(first, second, sizeUnit), 'L')} in each pack`
+      labels={{ rate: `Each bottle (${sizeUnit})`, multiplier: 'Bottles in the pack' }}
+      describeResult={({ rate, multiplier }) =>
+        `${formatter.formatQuantity(calculateMultipackLiters(createMultipack(multiplier, rate, sizeUnit)), 'L')} in the pack`
       }
-      onApply={({ first, second }) =>
-        onApply(calculateMultipackLiters(first, second, sizeUnit), first)
-      }
+      onApply={({ rate, multiplier }) => onApply(createMultipack(multiplier, rate, sizeUnit))}
       onClose={onClose}
     >
       <ChoiceChips

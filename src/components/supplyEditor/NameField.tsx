@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { createCatalogFields, searchCatalog } from '@/domain/supplies/catalogItems';
-import { describeCatalogEntry } from '@/domain/supplies/catalogText';
+import { listNameSuggestions, type NameSuggestion } from '@/domain/supplies/nameSuggestions';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { CatalogEntry } from '@/types/content';
-import { toSupplyFormValues } from '@/validations/supplyFormValues';
+import { useStoreSelector } from '@/hooks/useStore';
+import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
+import type { SupplyFields } from '@/types/supplies';
+import { toSupplyFormValues } from '@/validations/supplyEditor';
 
 import { FormTextField } from '../form/FormTextField';
 import { CATEGORY_APPEARANCE } from '../supplies/categoryAppearance';
@@ -13,40 +14,51 @@ import { IconCircle } from '../ui/IconCircle';
 import { ListRow } from '../ui/ListRow';
 import { fillFields, type SupplyForm } from './supplyForm';
 
-const MIN_QUERY_LENGTH = 2;
-const MAX_SUGGESTION_COUNT = 3;
+const PRODUCT_FIELD_NAMES = ['category', 'unit', 'litersPerUnit', 'kcalPerUnit'] as const;
 
 interface NameFieldProps {
   form: SupplyForm;
   shouldSuggest: boolean;
-  shouldFocus: boolean;
+  /** True when the editor opened without a name. */
+  isInitiallyBlank: boolean;
 }
 
-/** The name, with catalog entries that fill in the other fields. */
-export function NameField({ form, shouldSuggest, shouldFocus }: NameFieldProps): ReactElement {
+/** The name, with suggestions that fill in the other fields. */
+export function NameField({ form, shouldSuggest, isInitiallyBlank }: NameFieldProps): ReactElement {
   const formatter = useFormatter();
+  const supplies = useStoreSelector(selectSupplyItems);
   const [query, setQuery] = useState('');
-  const suggestions =
-    shouldSuggest && query.trim().length >= MIN_QUERY_LENGTH
-      ? searchCatalog(query).slice(0, MAX_SUGGESTION_COUNT)
-      : [];
+  const suggestions = shouldSuggest ? listNameSuggestions(query, supplies, formatter) : [];
 
-  function applyEntry(entry: CatalogEntry): void {
-    const values = toSupplyFormValues(
-      createCatalogFields(entry, entry.packageQty, formatter.unitSystem),
-      formatter,
-    );
-    const { name, category, unit, litersPerUnit, kcalPerUnit } = values;
-    fillFields(form, {
-      name,
-      category,
-      unit,
-      litersPerUnit,
-      kcalPerUnit,
-      quantity: form.getValues('quantity') || values.quantity,
-    });
+  function fillProductFields(fields: SupplyFields): void {
+    const { category, unit, litersPerUnit, kcalPerUnit } = toSupplyFormValues(fields, formatter);
+    fillFields(form, { category, unit, litersPerUnit, kcalPerUnit });
+  }
+
+  function focusQuantity(): void {
     setQuery('');
     form.setFocus('quantity');
+  }
+
+  function applySuggestion({ fields }: NameSuggestion): void {
+    fillProductFields(fields);
+    fillFields(form, {
+      name: fields.name,
+      quantity: form.getValues('quantity') || formatter.formatInput(fields.quantity),
+    });
+    focusQuantity();
+  }
+
+  // Otherwise a fully typed "Flashlight" would be saved in the default category.
+  function applyExactMatch(): void {
+    const [suggestion] = suggestions;
+    const isUntouched =
+      form.getValues('quantity') === '' &&
+      PRODUCT_FIELD_NAMES.every(
+        (name) => form.getValues(name) === form.formState.defaultValues?.[name],
+      );
+    if (suggestion?.isExactMatch && isInitiallyBlank && isUntouched)
+      fillProductFields(suggestion.fields);
   }
 
   return (
@@ -56,24 +68,27 @@ export function NameField({ form, shouldSuggest, shouldFocus }: NameFieldProps):
         name="name"
         label="Name"
         placeholder="Bottled water, rice, batteries…"
-        autoFocus={shouldFocus}
+        autoFocus={isInitiallyBlank}
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={setQuery}
+        onBlur={applyExactMatch}
         onSubmitEditing={() => {
-          setQuery('');
-          form.setFocus('quantity');
+          applyExactMatch();
+          focusQuantity();
         }}
       />
       {suggestions.length > 0 && (
         <CardList>
-          {suggestions.map((entry) => (
+          {suggestions.map((suggestion) => (
             <ListRow
-              key={entry.key}
-              title={entry.name}
-              subtitle={describeCatalogEntry(entry, formatter)}
-              leading={<IconCircle {...CATEGORY_APPEARANCE[entry.category]} size={32} />}
-              onPress={() => applyEntry(entry)}
+              key={suggestion.key}
+              title={suggestion.fields.name}
+              subtitle={suggestion.description}
+              leading={
+                <IconCircle {...CATEGORY_APPEARANCE[suggestion.fields.category]} size={32} />
+              }
+              onPress={() => applySuggestion(suggestion)}
             />
           ))}
         </CardList>

@@ -1,17 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { resolveEditedFields, type EditorSubject } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { createBatchFields, findLine } from '@/domain/supplies/lines';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useStoreSelector } from '@/hooks/useStore';
+import { useSupplyEditorActions } from '@/hooks/useSupplyEditorActions';
 import { useZodForm } from '@/hooks/useZodForm';
 import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
-import { addSupplies, deleteSupplies, editSupply } from '@/redux/thunks/supplyThunks';
-import { showToast } from '@/services/toasts';
-import type { SupplyInput } from '@/types/supplies';
-import { createSupplyFormSchema } from '@/validations/supply';
-import { toSupplyFormValues } from '@/validations/supplyFormValues';
+import { createSupplyEditorSchema, toSupplyFormValues } from '@/validations/supplyEditor';
 
 import { EditorSheet } from '../layout/EditorSheet';
 import { TextLink } from '../ui/TextLink';
@@ -24,16 +22,15 @@ import { ExpiryField } from './ExpiryField';
 import { NameField } from './NameField';
 
 interface SupplyEditorProps {
-  subject: EditorSubject;
+  subject: BatchDraft;
   /** Called with null to close, or with a new batch of the same line for "Add a batch". */
-  onChangeSubject: (subject: EditorSubject | null) => void;
+  onChangeSubject: (subject: BatchDraft | null) => void;
 }
 
 /** Give it `subject.id` as its key, so that another subject starts a new form. */
 export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): ReactElement {
   const { id } = subject;
   const isNew = id === undefined;
-  const dispatch = useStoreDispatch();
   const formatter = useFormatter();
   const supplies = useStoreSelector(selectSupplyItems);
   const lineBatches = useMemo(
@@ -41,7 +38,10 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
     [isNew, supplies, subject],
   );
 
-  const schema = useMemo(() => createSupplyFormSchema(formatter.languageTag), [formatter]);
+  const schema = useMemo(
+    () => createSupplyEditorSchema(formatter, [subject, ...supplies]),
+    [formatter, subject, supplies],
+  );
   const isQuantityBlank = isNew && subject.quantity === 0;
   const form = useZodForm(schema, {
     ...toSupplyFormValues(subject, formatter),
@@ -50,19 +50,13 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
   const { isDirty } = form.formState;
   const addBatch = useDiscardGuard(isDirty, () => onChangeSubject(createBatchFields(subject, 0)));
 
-  async function saveSupply(input: SupplyInput): Promise<void> {
-    const fields = resolveEditedFields(input, subject);
-    await dispatch(isNew ? addSupplies([fields]) : editSupply(id, fields));
-    showToast('Saved');
-    onChangeSubject(null);
-  }
+  const { saveSupply, deleteBatch } = useSupplyEditorActions(subject, () => onChangeSubject(null));
 
-  async function deleteBatch(batchId: number): Promise<void> {
-    await dispatch(deleteSupplies([batchId]));
-    showToast('Deleted');
-    onChangeSubject(null);
-  }
-
+  // With large text, a pinned line would cover the field that is being typed in.
+  const isNarrow = useIsNarrowLayout();
+  const contributionLine = (
+    <ContributionLine form={form} schema={schema} lineBatches={lineBatches} editedId={id} />
+  );
   const hasOtherBatches = lineBatches.length > 1;
   return (
     <EditorSheet
@@ -70,9 +64,7 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
       isDirty={isDirty}
       onClose={() => onChangeSubject(null)}
       onSave={form.handleSubmit(saveSupply)}
-      summary={
-        <ContributionLine form={form} schema={schema} lineBatches={lineBatches} editedId={id} />
-      }
+      summary={!isNarrow && contributionLine}
       deletion={
         isNew
           ? undefined
@@ -86,9 +78,10 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
             }
       }
     >
-      <NameField form={form} shouldSuggest={isNew} shouldFocus={subject.name === ''} />
+      <NameField form={form} shouldSuggest={isNew} isInitiallyBlank={subject.name === ''} />
       <CategoryField form={form} />
       <AmountFields form={form} shouldFocus={isQuantityBlank && subject.name !== ''} />
+      {isNarrow && contributionLine}
       <ExpiryField form={form} />
       <DetailFields
         form={form}

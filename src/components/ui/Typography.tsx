@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { MAX_FONT_SCALES, type TextVariant } from '@/theme';
@@ -17,16 +17,26 @@ export function Typography({
   color,
   isSecondary = variant === 'caption',
   isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: TypographyProps): ReactElement {
   const { colors, textStyles } = useDesignTokens();
   const textColor = color ?? (isSecondary ? colors.textSecondary : colors.text);
+  const { fontScale } = useWindowDimensions();
+  const isCappedOnAndroid =
+    Platform.OS === 'android' && fontScale > (maxFontSizeMultiplier ?? Infinity);
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[textStyles[variant], { color: textColor }, isCentered && styles.centered, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        textStyles[variant],
+        { color: textColor },
+        isCentered && styles.centered,
+        style,
+        isCappedOnAndroid && styles.naturalLineHeight,
+      ]}
       {...textProps}
     />
   );
@@ -34,4 +44,6 @@ export function Typography({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+  naturalLineHeight: { lineHeight: undefined },
 });

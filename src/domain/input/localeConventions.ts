@@ -1,3 +1,4 @@
+import { createUtcDateFormat } from '../dateFormat';
 import { normalizeForSearch } from '../text';
 
 export type DecimalSeparator = '.' | ',';
@@ -30,18 +31,6 @@ function cacheByLocale<Value>(
   };
 }
 
-function createDateFormat(
-  languageTag: string,
-  options: Intl.DateTimeFormatOptions,
-): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(languageTag, {
-    numberingSystem: 'latn',
-    calendar: 'gregory',
-    timeZone: 'UTC',
-    ...options,
-  });
-}
-
 export function extractDateWords(text: string): string[] {
   return normalizeForSearch(text).match(WORD) ?? [];
 }
@@ -52,7 +41,7 @@ export const getDecimalSeparator = cacheByLocale<DecimalSeparator>((languageTag)
 });
 
 export const getDateOrder = cacheByLocale<DateOrder>((languageTag) => {
-  const format = createDateFormat(languageTag, {
+  const format = createUtcDateFormat(languageTag, {
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
@@ -63,7 +52,7 @@ export const getDateOrder = cacheByLocale<DateOrder>((languageTag) => {
 });
 
 export const getDateVocabulary = cacheByLocale<DateVocabulary>((languageTag) => {
-  const formats = MONTH_FORMATS.map((options) => createDateFormat(languageTag, options));
+  const formats = MONTH_FORMATS.map((options) => createUtcDateFormat(languageTag, options));
   const occurrences = new Map<string, number[]>();
   for (let month = 1; month <= 12; month += 1) {
     const date = new Date(Date.UTC(2033, month - 1, 22));

@@ -108,3 +108,7 @@ it('returns an existing date or a message for any text', () => {
     { numRuns: 2000 },
   );
 });
+
+it('does not read 31/02/27 as a date in 2031 in a year-first locale', () => {
+  expect(parseDate('31/02/27', 'en-CA')).toHaveProperty('error');
+});

@@ -72,6 +72,11 @@ function parseNumericDate(
   const preferred = readings.find((reading) => reading.convention === preferredOrder);
   if (preferred) return { value: preferred.value };
 
+  // "31/02/27" fits only as 2031-02-27, but is as likely to be a mistyped day-first date.
+  const isOnlyShortYearFirst =
+    !isFullYear(numbers[0] ?? '') && readings.length === 1 && readings[0]?.convention === 'YMD';
+  if (isOnlyShortYearFirst) return { error: MISSING_YEAR_MESSAGE };
+
   const dates = [...new Set(readings.map((reading) => reading.value))];
   if (dates.length <= 1) return toParseResult(dates[0] ?? null);
   const choices = dates.map((date) => formatInEnglish(date, 'd MMMM yyyy')).join(' or ');

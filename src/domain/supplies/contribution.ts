@@ -5,7 +5,7 @@ import { isExpired } from '../expiry';
 import type { Formatter } from '../formatter';
 import type { WaterAndEnergy } from '../needs';
 import { floorTo } from '../rounding';
-import { sumStock } from '../runway';
+import { isRunwayCategory, sumStock } from '../runway';
 import { isMissingFactor } from './lineSummaries';
 
 export interface ContributionContext {
@@ -38,11 +38,11 @@ export function describeContribution(
       isCounted: true,
     };
   }
-  if (input.category !== 'water' && input.category !== 'food') return null;
+  if (!isRunwayCategory(input.category)) return null;
 
   const measure = input.category === 'water' ? 'liters' : 'kcal';
   if (isMissingFactor(input)) {
-    const factorName = measure === 'kcal' ? 'calories' : 'liters';
+    const factorName = measure === 'kcal' ? 'calories' : 'amount';
     return { text: `Not counted yet: add the ${factorName} in each`, isCounted: false };
   }
 
@@ -65,7 +65,7 @@ export function describeContribution(
 
   const text =
     editedId === undefined
-      ? `Adds ${share}: ${formatter.formatTenths(daysBefore)} → ${formatter.formatTenths(daysAfter)}`
+      ? `Adds ${share}: ${formatter.formatTenths(daysBefore)}\u00A0→\u00A0${formatter.formatTenths(daysAfter)}`
       : `Covers ${share}, of ${formatter.formatTenths(daysAfter)} in all`;
   return { text, isCounted: true };
 }

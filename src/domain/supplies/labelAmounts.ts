@@ -1,4 +1,4 @@
-import { VOLUME_UNITS, WEIGHT_UNITS } from '@/content/units';
+import { WEIGHT_UNITS } from '@/content/units';
 
 import { roundTo } from '../rounding';
 
@@ -12,12 +12,4 @@ export function calculateKcalByWeight(
 
 export function calculateKcalByServings(kcalPerServing: number, servingCount: number): number {
   return roundTo(kcalPerServing * servingCount, 2);
-}
-
-export function calculateMultipackLiters(
-  bottleCount: number,
-  bottleSize: number,
-  unit: keyof typeof VOLUME_UNITS,
-): number {
-  return roundTo(bottleCount * bottleSize * VOLUME_UNITS[unit], 4);
 }

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@/types/primitives';
 import {
   SUPPLY_CATEGORIES,
   type LineFilter,
@@ -5,6 +6,7 @@ import {
   type SupplyItem,
 } from '@/types/supplies';
 
+import { isExpired } from '../expiry';
 import { normalizeForSearch } from '../text';
 import type { LineSummary } from './lineSummaries';
 
@@ -32,12 +34,30 @@ function applyFilter(lines: LineSummary[], filter: LineFilter): LineSummary[] {
   return lines.filter((line) => (filter === 'expiring' ? line.isExpiring : line.isBelowTarget));
 }
 
+function isStoredIn(batch: SupplyItem, storageLocation: string | null): boolean {
+  return (
+    storageLocation === null ||
+    batch.storageLocation?.toLowerCase() === storageLocation.toLowerCase()
+  );
+}
+
 function applyLocation(lines: LineSummary[], storageLocation: string | null): LineSummary[] {
   if (storageLocation === null) return lines;
-  const lowercaseLocation = storageLocation.toLowerCase();
-  return lines.filter(({ batches }) =>
-    batches.some((batch) => batch.storageLocation?.toLowerCase() === lowercaseLocation),
-  );
+  return lines.filter(({ batches }) => batches.some((batch) => isStoredIn(batch, storageLocation)));
+}
+
+/** The ids of the expired stock among `batches`, only in `storageLocation` unless that is null. */
+export function listExpiredIds(
+  batches: readonly SupplyItem[],
+  storageLocation: string | null,
+  today: CalendarDate,
+): number[] {
+  return batches
+    .filter(
+      (batch) =>
+        batch.quantity > 0 && isExpired(batch, today) && isStoredIn(batch, storageLocation),
+    )
+    .map(({ id }) => id);
 }
 
 /** The sections that have a line matching all of `criteria`. Each word of the query must match. */

@@ -68,7 +68,7 @@ function findEarliestExpiry(batches: readonly SupplyItem[]): CalendarDate | null
 /** Rows are immutable, so after a write only the changed row is normalized again. */
 const searchTextCache = new WeakMap<SupplyItem, string>();
 
-function getSearchText(item: SupplyItem): string {
+export function getSearchText(item: SupplyItem): string {
   let searchText = searchTextCache.get(item);
   if (searchText === undefined) {
     const aliases = findCatalogEntry(item.catalogKey)?.aliases ?? [];

@@ -33,7 +33,9 @@ export function planDecrease(line: SupplyLine, today: CalendarDate): SupplyChang
 
   const quantity = Math.max(addQuantities(batch.quantity, -getStepSize(batch.unit)), 0);
   const shouldDeleteBatch = quantity === 0 && line.batches.length > 1 && batch.note === null;
+  // An emptied batch drops its date, which the next stock added to it would inherit.
+  const expiresOn = quantity === 0 ? null : batch.expiresOn;
   return shouldDeleteBatch
     ? { savedBatches: [], deletedIds: [batch.id] }
-    : { savedBatches: [{ ...batch, quantity }], deletedIds: [] };
+    : { savedBatches: [{ ...batch, quantity, expiresOn }], deletedIds: [] };
 }

@@ -39,6 +39,8 @@ export interface SuggestedSupply {
   fields: SupplyFields;
   /** Null when the suggestion is for water or food as a whole. */
   line: TrackedLine | null;
+  /** True when adding `fields` meets the target. */
+  isLastStep: boolean;
 }
 
 interface Candidate {
@@ -47,12 +49,12 @@ interface Candidate {
   shortfall: number;
 }
 
-function isMoreUrgent(candidate: Candidate, other: Candidate): boolean {
+function hasLargerShortfall(candidate: Candidate, other: Candidate): boolean {
   if (candidate.shortfall !== other.shortfall) return candidate.shortfall > other.shortfall;
   return SUPPLY_CATEGORIES.indexOf(candidate.category) < SUPPLY_CATEGORIES.indexOf(other.category);
 }
 
-function findMostUrgentCandidate({ stock, dailyNeeds, trackedLines }: SuggestionInputs): Candidate {
+function findLargestShortfall({ stock, dailyNeeds, trackedLines }: SuggestionInputs): Candidate {
   const water: Candidate = {
     category: 'water',
     line: null,
@@ -63,9 +65,8 @@ function findMostUrgentCandidate({ stock, dailyNeeds, trackedLines }: Suggestion
     line: null,
     shortfall: calculateShortfall(stock.kcal, dailyNeeds.kcal * TARGET_DAYS),
   };
-  let mostUrgent = isMoreUrgent(food, water) ? food : water;
-  if (convertStockToRunway(stock, dailyNeeds).overallDays < ESSENTIALS_FIRST_DAYS)
-    return mostUrgent;
+  let largest = hasLargerShortfall(food, water) ? food : water;
+  if (convertStockToRunway(stock, dailyNeeds).overallDays < ESSENTIALS_FIRST_DAYS) return largest;
 
   for (const line of trackedLines) {
     const candidate = {
@@ -73,9 +74,9 @@ function findMostUrgentCandidate({ stock, dailyNeeds, trackedLines }: Suggestion
       line,
       shortfall: calculateShortfall(line.quantity, line.target ?? 0),
     };
-    if (isMoreUrgent(candidate, mostUrgent)) mostUrgent = candidate;
+    if (hasLargerShortfall(candidate, largest)) largest = candidate;
   }
-  return mostUrgent;
+  return largest;
 }
 
 /** Repeated suggestions rotate through the staples instead of naming one food each time. */
@@ -120,7 +121,15 @@ function createLineStep({ head, quantity, target, usePerDay }: TrackedLine): Sup
 
 /** What to add next. Null when every target is met. */
 export function findSuggestedSupply(inputs: SuggestionInputs): SuggestedSupply | null {
-  const { category, line, shortfall } = findMostUrgentCandidate(inputs);
+  const { category, line, shortfall } = findLargestShortfall(inputs);
   if (shortfall <= 0) return null;
-  return { line, fields: line ? createLineStep(line) : createDailyStep(category, inputs) };
+  if (!line)
+    return {
+      line,
+      fields: createDailyStep(category, inputs),
+      isLastStep: shortfall * TARGET_DAYS <= 1,
+    };
+
+  const fields = createLineStep(line);
+  return { line, fields, isLastStep: line.quantity + fields.quantity >= (line.target ?? 0) };
 }

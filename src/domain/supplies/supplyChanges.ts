@@ -5,7 +5,7 @@ import type { SupplyFields, SupplyItem } from '@/types/supplies';
 import { MAX_NUMBER } from '../limits';
 import { roundTo } from '../rounding';
 import { findLine, getLineKey, groupIntoLines, pickLineFields, type LineFields } from './lines';
-import { calculateStoredTarget } from './targets';
+import { calculateStoredTarget, isTargetFromDailyUse } from './targets';
 
 /** A batch to write: inserted when `id` is absent, updated otherwise. */
 export type BatchDraft = SupplyFields & { id?: number };
@@ -20,19 +20,23 @@ export function addQuantities(first: number, second: number): number {
   return roundTo(first + second, 6);
 }
 
-/** The fields of `line` after `addition` joins it. Only a stated target or daily use replaces. */
+/** The fields of `line` after `addition` joins it. Only a typed target or daily use replaces. */
 function mergeLineFields(line: LineFields, addition: LineFields): LineFields {
-  const hasNewTarget =
+  const hasTypedTarget =
+    addition.hasCustomTarget &&
     addition.targetQty !== null &&
-    addition.targetQty !== line.targetQty &&
-    addition.hasCustomTarget;
-  return {
+    addition.targetQty !== line.targetQty;
+  const bringsPackTarget = addition.fromPack && !line.fromPack && line.targetQty === null;
+  const { targetQty, hasCustomTarget } = hasTypedTarget || bringsPackTarget ? addition : line;
+  const merged = {
     ...pickLineFields(line),
-    targetQty: hasNewTarget ? addition.targetQty : line.targetQty,
-    hasCustomTarget: hasNewTarget || line.hasCustomTarget,
+    targetQty,
+    hasCustomTarget,
+    fromPack: line.fromPack || bringsPackTarget,
+    catalogKey: bringsPackTarget ? addition.catalogKey : (line.catalogKey ?? addition.catalogKey),
     dailyUse: addition.dailyUse ?? line.dailyUse,
-    catalogKey: line.catalogKey ?? addition.catalogKey,
   };
+  return isTargetFromDailyUse(merged) ? { ...merged, targetQty: null } : merged;
 }
 
 function hasLineFields(batch: SupplyFields, lineFields: LineFields): boolean {

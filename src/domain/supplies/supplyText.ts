@@ -2,7 +2,7 @@ import { CATEGORY_LABELS } from '@/content/categories';
 import type { SupplyItem } from '@/types/supplies';
 
 import type { Formatter } from '../formatter';
-import type { WaterAndEnergy } from '../needs';
+import { TARGET_DAYS, type WaterAndEnergy } from '../needs';
 import { ceilTo } from '../rounding';
 import type { Runway } from '../runway';
 import type { LimitingSupply } from './limitingSupply';
@@ -29,7 +29,7 @@ function describeStock(summary: LineSummary, formatter: Formatter): string {
     ? `${formatter.formatNumber(quantity)} of ${formatTarget(head, target, formatter)}`
     : formatter.formatQuantity(quantity, head.unit);
   if (isMissingFactor(head))
-    return `${amount} · tap to add ${head.category === 'water' ? 'liters' : 'calories'}`;
+    return `${amount} · tap to add ${head.category === 'water' ? 'the size' : 'calories'}`;
   return daysCovered === null || quantity === 0
     ? amount
     : `${amount} · ${formatter.formatDays(daysCovered)}`;
@@ -86,23 +86,19 @@ export function describeLimitingSupply(
 }
 
 export function describeSuggestion(
-  { fields, line }: SuggestedSupply,
+  { fields, line, isLastStep }: SuggestedSupply,
   formatter: Formatter,
 ): { title: string; detail: string } {
   const amount = formatter.formatQuantity(fields.quantity, fields.unit);
-  if (!line) {
-    return fields.category === 'water'
-      ? { title: `${amount} of water`, detail: 'One more day for everyone' }
-      : {
-          title: `${amount} of ${fields.name.toLowerCase()}`,
-          detail: 'Or any food: one more day for everyone',
-        };
+  if (line) {
+    const detail = isLastStep
+      ? `${amount} to reach your target`
+      : `${amount} now, toward ${formatTarget(line.head, line.target ?? 0, formatter)}`;
+    return { title: fields.name, detail };
   }
 
-  const target = line.target ?? 0;
-  const detail =
-    line.quantity + fields.quantity >= target
-      ? `${amount} to reach your target`
-      : `${amount} toward your target of ${formatter.formatNumber(ceilTo(target))}`;
-  return { title: fields.name, detail };
+  const gain = isLastStep ? `Completes your ${TARGET_DAYS} days` : 'One more day for everyone';
+  return fields.category === 'water'
+    ? { title: `${amount} of water`, detail: gain }
+    : { title: `${amount} of ${fields.name.toLowerCase()}`, detail: `${gain}. Any food counts.` };
 }

@@ -38,13 +38,23 @@ export function getUsePerDay(line: LineFields, household: HouseholdMembers): num
   return line.dailyUse ?? getPackUsePerDay(line, household);
 }
 
+/** A typed daily use replaces a pack's general target, but not a target that was typed too. */
+export function isTargetFromDailyUse(line: LineFields): boolean {
+  return line.dailyUse !== null && line.fromPack && !line.hasCustomTarget;
+}
+
 /** The value to store in `targetQty`: recomputed for a per-person pack line, unless it was typed. */
 export function calculateStoredTarget(
   line: LineFields,
   household: HouseholdMembers,
 ): number | null {
-  const usePerDay = line.hasCustomTarget ? null : getPackUsePerDay(line, household);
-  return usePerDay === null ? line.targetQty : roundTo(usePerDay * TARGET_DAYS, 2);
+  if (line.hasCustomTarget) return line.targetQty;
+  if (isTargetFromDailyUse(line)) return null;
+  const usePerDay = getPackUsePerDay(line, household);
+  if (usePerDay !== null) return roundTo(usePerDay * TARGET_DAYS, 2);
+  // A pack's target of 1 bag does not become 1 lb.
+  const packUnit = line.fromPack ? findCatalogEntry(line.catalogKey)?.unit : undefined;
+  return packUnit === undefined || packUnit === line.unit ? line.targetQty : null;
 }
 
 /** The stored target, or 14 days of the daily use. */

@@ -2,6 +2,7 @@ import type { HouseholdMembers } from '@/types/household';
 import type { CalendarDate } from '@/types/primitives';
 import type { SupplyItem } from '@/types/supplies';
 
+import { isRunwayCategory } from '../runway';
 import { groupIntoLines, sumUnexpiredQuantity } from './lines';
 import { getTarget, getUsePerDay } from './targets';
 
@@ -16,11 +17,7 @@ export interface TrackedLine {
 
 function isTracked(item: SupplyItem): boolean {
   if (item.dailyUse !== null) return true;
-  return (
-    (item.targetQty !== null || item.fromPack) &&
-    item.category !== 'water' &&
-    item.category !== 'food'
-  );
+  return (item.targetQty !== null || item.fromPack) && !isRunwayCategory(item.category);
 }
 
 /** Lines with a daily use, and lines other than water and food with a target, in id order. */

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { countExpiries } from '@/domain/expiry';
 import { calculateDailyNeeds } from '@/domain/needs';
-import { convertStockToRunway, sumStock } from '@/domain/runway';
+import { calculateRunway, sumStock } from '@/domain/runway';
 import { findLimitingSupply } from '@/domain/supplies/limitingSupply';
 import { findSuggestedSupply } from '@/domain/supplies/suggestedSupply';
 import { listTrackedLines } from '@/domain/supplies/trackedLines';
@@ -21,7 +21,10 @@ export const selectDailyNeeds = createSelector([selectHousehold], calculateDaily
 
 export const selectStock = createSelector([selectSupplyItems, selectToday], sumStock);
 
-export const selectRunway = createSelector([selectStock, selectDailyNeeds], convertStockToRunway);
+export const selectRunway = createSelector(
+  [selectHousehold, selectSupplyItems, selectToday],
+  calculateRunway,
+);
 
 export const selectExpiryCounts = createSelector([selectSupplyItems, selectToday], countExpiries);
 

@@ -77,6 +77,15 @@ describe('completeOnboarding', () => {
   });
 });
 
+it("clears a pack's target when the unit changes", async () => {
+  const { dispatch, findItem } = await onboardHousehold();
+  const beans = findItem('baked-beans');
+
+  await dispatch(editSupply(beans.id, { ...beans, unit: 'lb' }));
+
+  expect(findItem('baked-beans').targetQty).toBeNull();
+});
+
 describe('applyPackItems', () => {
   it('adds nothing the second time', async () => {
     const { dispatch, getItems } = await onboardHousehold();

@@ -1,4 +1,5 @@
 import { createBatchFields } from '@/domain/supplies/lines';
+import { getTarget } from '@/domain/supplies/targets';
 
 import { buildFoodItem, buildSupplyItem } from '../../../test/support/builders';
 import { createSeededServices, failWrites, launchStore } from '../../../test/support/testServices';
@@ -127,6 +128,27 @@ describe('editSupply', () => {
     expect(getItems()).toMatchObject(Array(2).fill({ name: 'Flashlight', targetQty: 2 }));
   });
 
+  it('keeps the target of a pack line that joins a line without one', async () => {
+    const packLine = buildFoodItem({ quantity: 0, targetQty: 21, fromPack: true });
+    const { dispatch, getItems } = await launchWithSupplies([
+      packLine,
+      buildFoodItem({ kcalPerUnit: 350 }),
+    ]);
+
+    await dispatch(editSupply(packLine.id, { ...packLine, kcalPerUnit: 350 }));
+
+    expect(getItems()).toMatchObject(Array(2).fill({ targetQty: 21, fromPack: true }));
+  });
+
+  it("replaces a pack's target with a typed daily use", async () => {
+    const packLine = buildSupplyItem({ targetQty: 1, fromPack: true });
+    const { dispatch, getItems } = await launchWithSupplies([packLine]);
+
+    await dispatch(editSupply(packLine.id, { ...packLine, dailyUse: 0.5 }));
+
+    expect(getTarget(getItems()[0])).toBe(7);
+  });
+
   it('writes only the edited row', async () => {
     const items = [...buildBatches([2, SOON], [4, LATER]), buildSupplyItem()];
     const { services, dispatch } = await launchWithSupplies(items);
@@ -164,6 +186,16 @@ describe('quantity steps', () => {
     await dispatch(decreaseQuantity(batches[0]));
 
     expect(getBatches()).toEqual([[0, null]]);
+  });
+
+  it('does not give new stock the expiry of an emptied batch', async () => {
+    const batches = buildBatches([1, SOON]);
+    const { dispatch, getBatches } = await launchWithSupplies(batches);
+    await dispatch(decreaseQuantity(batches[0]));
+
+    await dispatch(increaseQuantity(batches[0]));
+
+    expect(getBatches()).toEqual([[1, null]]);
   });
 
   it('never adds to an expired batch', async () => {

@@ -11,11 +11,8 @@ import { HeroScreen } from '@/components/layout/HeroScreen';
 import { OutageButton } from '@/components/outage/OutageButton';
 import { SupplyEditor } from '@/components/supplyEditor/SupplyEditor';
 import { Button } from '@/components/ui/Button';
-import {
-  createBlankFields,
-  createWaterFields,
-  type EditorSubject,
-} from '@/domain/supplies/editedFields';
+import { createBlankFields, createWaterFields } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { useNavigateTo } from '@/hooks/useNavigateTo';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectUnitSystem } from '@/redux/selectors/recordSelectors';
@@ -25,7 +22,7 @@ export function DashboardScreen(): ReactElement {
   const navigateTo = useNavigateTo();
   const hasStock = useStoreSelector(selectHasStock);
   const unitSystem = useStoreSelector(selectUnitSystem);
-  const [editorSubject, setEditorSubject] = useState<EditorSubject | null>(null);
+  const [editorSubject, setEditorSubject] = useState<BatchDraft | null>(null);
 
   return (
     <HeroScreen

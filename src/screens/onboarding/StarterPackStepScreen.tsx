@@ -41,7 +41,7 @@ export function StarterPackStepScreen({
     <StepFrame
       stepNumber={3}
       title="Your starter pack"
-      description="Targets for 14 days, sized for your household. Each starts at zero, and you can change any of them."
+      description="A good start, sized for your household. Each target begins at zero, and you can change any of them."
       onBack={onBack}
       footer={
         <>

@@ -27,7 +27,7 @@ export function HouseholdSettingsScreen(): ReactElement {
   const household = useStoreSelector(selectHousehold);
   const supplies = useStoreSelector(selectSupplyItems);
   const form = useZodForm(
-    createHouseholdFormSchema(formatter),
+    createHouseholdFormSchema(formatter, household.pets),
     toHouseholdFormValues(household, formatter),
   );
   const [offeredItems, setOfferedItems] = useState<SupplyFields[]>([]);

@@ -8,7 +8,8 @@ import { SupplyList } from '@/components/supplies/SupplyList';
 import { SupplyEditor } from '@/components/supplyEditor/SupplyEditor';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { createBlankFields, type EditorSubject } from '@/domain/supplies/editedFields';
+import { createBlankFields } from '@/domain/supplies/editedFields';
+import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectUnitSystem } from '@/redux/selectors/recordSelectors';
@@ -23,7 +24,7 @@ export function SuppliesScreen(): ReactElement {
   const { colors } = useDesignTokens();
   const unitSystem = useStoreSelector(selectUnitSystem);
   const isEmpty = useStoreSelector((state) => selectSupplyItems(state).length === 0);
-  const [editorSubject, setEditorSubject] = useState<EditorSubject | null>(null);
+  const [editorSubject, setEditorSubject] = useState<BatchDraft | null>(null);
 
   // Food is the default because a miscategorized item then adds nothing to the runway.
   const addSupply = (): void => setEditorSubject(createBlankFields('food', unitSystem));

@@ -72,7 +72,9 @@ async function pickFile(): Promise<PickedFile | null> {
   // No MIME filter: providers label the same CSV or JSON file with many different types.
   const { result: file } = await File.pickFileAsync();
   if (file === null) return null;
-  const metadata = { name: file.name, byteCount: file.size };
+  // An Android content URI often ends in a document id, such as msf:123, instead of a file name.
+  const name = /^[^:]+\.\w+$/.test(file.name) ? file.name : 'Your file';
+  const metadata = { name, byteCount: file.size };
 
   // Android returns the user's own document, which must never be deleted.
   if (Platform.OS === 'android') return { ...metadata, readBytes: () => file.bytes() };

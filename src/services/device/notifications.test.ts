@@ -148,6 +148,7 @@ describe('scheduling', () => {
           color: '#1B4F8A',
           pressAction: { id: 'default' },
         },
+        ios: { sound: 'default' },
       },
       { type: TriggerType.TIMESTAMP, timestamp: FIRE_AT.getTime() },
     );

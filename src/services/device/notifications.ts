@@ -71,6 +71,8 @@ async function scheduleNotification(notification: ScheduledNotification): Promis
         // Without a pressAction, a tap does not open the app.
         pressAction: { id: 'default' },
       },
+      // Without a sound, iOS delivers the notification silently.
+      ios: { sound: 'default' },
     },
     // Without alarmManager, Android uses WorkManager: inexact, and no exact-alarm permission.
     { type: TriggerType.TIMESTAMP, timestamp },
