@@ -50,7 +50,7 @@ export function createFakeDigestSender(mode: FakeDigestMode = 'succeed'): FakeDi
         case 'offline':
           throw new DigestSendError('network', 'Network request failed');
         case 'refuse':
-          throw new DigestSendError('refused', 'The SMTP server refused the recipient');
+          throw new DigestSendError('refused', 'The mail server did not accept this address.');
       }
     },
   };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAMILY_RECORDS } from '../support/backupSupport';
-import { openTab, press, relaunchApp } from '../support/renderApp';
+import { openTab, press, pressStepButton, relaunchApp } from '../support/renderApp';
 import { openVault, pressAndWait, renderWithCrypto } from '../support/renderWithCrypto';
 import { SAFE_NOTE } from '../support/vaultSupport';
 
@@ -16,9 +16,9 @@ async function deleteFamilyData() {
 async function completeOnboarding() {
   await press('Get started');
   await press('I understand');
-  await press('Next');
-  await press('Next');
-  await press('Skip for now');
+  await pressStepButton('Next');
+  await pressStepButton('Next');
+  await pressStepButton('Skip for now');
 }
 
 async function openInfoTab(name) {

@@ -135,7 +135,7 @@ describe('a test', () => {
 
     await sendTestDigest();
 
-    expect(screen.getByText('The SMTP server refused the recipient')).toBeOnTheScreen();
+    expect(screen.getByText('The mail server did not accept this address.')).toBeOnTheScreen();
   });
 
   it('stays open when it cannot be queued', async () => {

@@ -5,6 +5,7 @@ import type { SupplyCategory, SupplyFields } from '@/types/supplies';
 
 import { MAX_NUMBER } from '../limits';
 import { createCatalogFields, getCatalogEntry, searchCatalog } from '../supplies/catalogItems';
+import { getLineKey } from '../supplies/lines';
 import { addQuantities } from '../supplies/supplyChanges';
 
 /** The quantity to add for each catalog key. Every value is above 0. */
@@ -33,13 +34,23 @@ export function addSelectedPackages(
   return setSelectedQuantity(selection, entry, quantity);
 }
 
+/** A batch takes the calories of the household's own line for its entry, so that it joins it. */
 export function listSelectedBatches(
   selection: CatalogSelection,
+  supplies: readonly SupplyFields[],
   unitSystem: UnitSystem,
 ): SupplyFields[] {
-  return Array.from(selection, ([key, quantity]) =>
-    createCatalogFields(getCatalogEntry(key), quantity, unitSystem),
+  const storedItems = supplies.filter(
+    ({ catalogKey }) => catalogKey !== null && selection.has(catalogKey),
   );
+
+  return Array.from(selection, ([key, quantity]) => {
+    const fields = createCatalogFields(getCatalogEntry(key), quantity, unitSystem);
+    const storedItem = storedItems.find(
+      (item) => getLineKey({ ...item, kcalPerUnit: fields.kcalPerUnit }) === getLineKey(fields),
+    );
+    return { ...fields, kcalPerUnit: storedItem?.kcalPerUnit ?? fields.kcalPerUnit };
+  });
 }
 
 /** A `query` searches the whole catalog, whatever `filter` is. */

@@ -279,3 +279,20 @@ describe('properties', () => {
     );
   });
 });
+
+it('lists a daily-use line right after water', () => {
+  const supplies = [
+    buildSupplyItem({ quantity: 0, targetQty: 2 }),
+    buildSupplyItem({ name: 'Formula', category: 'other', dailyUse: 6 }),
+  ];
+
+  const { purchases } = buildShoppingList({
+    household: buildHousehold(),
+    supplies,
+    today: TODAY,
+    goalDays: 3,
+    unitSystem: 'metric',
+  });
+
+  expect(purchases.slice(0, 2).map(({ reason }) => reason)).toEqual(['water', 'dailyUse']);
+});

@@ -31,7 +31,7 @@ export interface Purchase {
 }
 
 export interface ShoppingList {
-  /** At most one for each line, in category order. */
+  /** At most one for each line, in the order of `sortByPriority`. */
   purchases: Purchase[];
   /** The batches in stock that have expired or are expiring, earliest first. */
   replacements: SupplyItem[];
@@ -89,6 +89,15 @@ function mergeByLine(purchases: readonly Purchase[]): Purchase[] {
   return [...purchasesByLineKey.values()];
 }
 
+/** Water, then what the household said it uses daily, then the rest in category order. */
+function sortByPriority(purchases: readonly Purchase[]): Purchase[] {
+  const getRank = ({ fields: { category, dailyUse } }: Purchase): number => {
+    if (category === 'water') return -2;
+    return dailyUse === null ? SUPPLY_CATEGORIES.indexOf(category) : -1;
+  };
+  return [...purchases].sort((first, second) => getRank(first) - getRank(second));
+}
+
 function listReplacements(supplies: readonly SupplyItem[], today: CalendarDate): SupplyItem[] {
   const noticeEnd = getExpiryNoticeEnd(today);
   return sortByExpiry(
@@ -118,9 +127,7 @@ export function buildShoppingList(inputs: ShoppingInputs): ShoppingList {
   ]);
 
   return {
-    purchases: SUPPLY_CATEGORIES.flatMap((category) =>
-      purchases.filter(({ fields }) => fields.category === category),
-    ),
+    purchases: sortByPriority(purchases),
     replacements: listReplacements(supplies, today),
   };
 }

@@ -4,13 +4,14 @@ import type { SupplyItem } from '@/types/supplies';
 
 import { describeExpiry } from '../expiry';
 import type { Formatter } from '../formatter';
+import { formatPackageVolume } from '../supplies/catalogText';
 import { getLitersPerVolumeUnit } from '../units';
 import type { Purchase, ShoppingList } from './shoppingList';
 
 function describeDetail({ fields, reason }: Purchase, formatter: Formatter): string | null {
   const { quantity, unit, litersPerUnit, kcalPerUnit } = fields;
   if (reason === 'water' && litersPerUnit && getLitersPerVolumeUnit(unit) === null) {
-    return `${formatter.formatVolume(quantity * litersPerUnit)} in all`;
+    return `${formatPackageVolume(litersPerUnit, formatter)} each`;
   }
   if (reason === 'food' && kcalPerUnit) {
     return `${formatter.formatNumber(quantity * kcalPerUnit)} kcal`;
@@ -18,7 +19,7 @@ function describeDetail({ fields, reason }: Purchase, formatter: Formatter): str
   return reason === 'dailyUse' ? 'used daily' : null;
 }
 
-/** "24 bottles · 36 L in all", "30 tablets · used daily" or "1 kit" */
+/** "24 bottles · 1.5 L each", "30 tablets · used daily" or "1 kit" */
 export function describePurchase(purchase: Purchase, formatter: Formatter): string {
   const quantity = formatter.formatQuantity(purchase.fields.quantity, purchase.fields.unit);
   const detail = describeDetail(purchase, formatter);

@@ -12,9 +12,9 @@ function formatPackageWeight(grams: number, { unitSystem, formatQuantity }: Form
   return formatQuantity(roundTo(grams / WEIGHT_UNITS[unit], 1), unit);
 }
 
-function formatPackageVolume(liters: number, formatter: Formatter): string {
-  const isFluidOunces = formatter.unitSystem === 'us' && liters < VOLUME_UNITS.gal;
-  return isFluidOunces
+export function formatPackageVolume(liters: number, formatter: Formatter): string {
+  if (formatter.unitSystem === 'metric') return formatter.formatQuantity(liters, 'L');
+  return liters < VOLUME_UNITS.gal
     ? formatter.formatQuantity(roundTo(liters / VOLUME_UNITS['fl oz'], 1), 'fl oz')
     : formatter.formatVolume(liters);
 }

@@ -20,8 +20,10 @@ import {
   type CatalogSelection,
 } from '@/domain/shopping/quickAdd';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useStoreSelector } from '@/hooks/useStore';
 import { useSubmission } from '@/hooks/useSubmission';
 import { useUndoableChange } from '@/hooks/useUndoableChange';
+import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
 import { addSupplies } from '@/redux/thunks/supplyThunks';
 import type { CatalogEntry } from '@/types/content';
 
@@ -32,13 +34,14 @@ export function QuickAddScreen(): ReactElement {
   const navigation = useNavigation();
   const runUndoableChange = useUndoableChange();
   const { formatCount, unitSystem } = useFormatter();
+  const supplies = useStoreSelector(selectSupplyItems);
   const [selection, setSelection] = useState<CatalogSelection>(new Map());
   const [filter, setFilter] = useState<CatalogFilter>('common');
   const [query, setQuery] = useState('');
   const [editedEntry, setEditedEntry] = useState<CatalogEntry | null>(null);
 
   const entries = filterCatalog(filter, query, selection);
-  const additions = listSelectedBatches(selection, unitSystem);
+  const additions = listSelectedBatches(selection, supplies, unitSystem);
   const hasSelection = additions.length > 0;
   const countText = formatCount(additions.length, 'supply', 'supplies');
 
