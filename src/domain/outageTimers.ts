@@ -33,8 +33,3 @@ export function calculateTickDelayMs(outage: Outage, now: Date): number {
   const elapsedMs = Math.max(0, now.getTime() - Date.parse(outage.startedAt));
   return 1000 - (elapsedMs % 1000);
 }
-
-export function hasExpiredTimer(outage: Outage, now: Date): boolean {
-  // The fridge timer is the shorter one.
-  return calculateRemainingSeconds(outage, 'fridge', now) === 0;
-}

@@ -2,9 +2,13 @@ import type { Contact } from '@/types/info';
 
 import { normalizeDigits } from './input/normalizeDigits';
 
+/** The (0) in "+49 (0)30 …" is dialed only without the country code. */
+const BRACKETED_TRUNK_PREFIX = /^(\s*(?:\+|00)\d{1,3})\s*\(0\)/;
+
 /** Keeps the digits, `*`, `#` and a leading plus of `phone`. */
 export function extractDialString(phone: string): string {
   return normalizeDigits(phone.normalize('NFKC'))
+    .replace(BRACKETED_TRUNK_PREFIX, '$1')
     .replace(/[^\d+*#]/g, '')
     .replace(/(?!^)\+/g, '');
 }

@@ -48,7 +48,7 @@ export function useSupplyEditorActions(
 
     async deleteBatch(id) {
       await dispatch(deleteSupplies([id]));
-      showToast('Deleted');
+      showToast('Supply deleted');
       onDone();
     },
   };

@@ -1,3 +1,4 @@
+import type { Appliance } from './content';
 import type { LineFilter } from './supplies';
 
 export type InfoTab = 'contacts' | 'medicalCards' | 'routes';
@@ -20,7 +21,7 @@ export type RouteParamList = {
   Vault: undefined;
 
   OutageMode: undefined;
-  FoodTimer: undefined;
+  FoodTimer: { appliance: Appliance };
   ScreenLight: { mode: 'flashlight' | 'nightLight' };
 
   Settings: undefined;

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFoodItem, buildSupplyItem, buildWaterItem } from '../support/builders';
+import {
+  buildFoodItem,
+  buildPowerLoad,
+  buildPowerSource,
+  buildSupplyItem,
+  buildWaterItem,
+} from '../support/builders';
 import { advanceTime, press, renderApp, setAppStatus } from '../support/renderApp';
 
 const MINUTE_MS = 60_000;
@@ -15,6 +21,12 @@ it('keeps the score, power and Outage Mode in the empty state', async () => {
   for (const name of [/^Readiness/, /^Power/, /^Outage Mode/]) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
+});
+
+it('shows the power runway', async () => {
+  await renderApp({ powerSources: [buildPowerSource()], powerLoads: [buildPowerLoad()] });
+
+  expect(screen.getByRole('button', { name: '17.0 h, Backup power' })).toBeOnTheScreen();
 });
 
 it('names what runs out first', async () => {

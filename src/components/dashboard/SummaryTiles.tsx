@@ -4,7 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNavigateTo } from '@/hooks/useNavigateTo';
 import { useStoreSelector } from '@/hooks/useStore';
-import { selectPowerHours, selectReadinessScore } from '@/redux/selectors/readinessSelectors';
+import { selectPowerHours } from '@/redux/selectors/powerSelectors';
+import { selectReadinessScore } from '@/redux/selectors/readinessSelectors';
 import { spacing } from '@/theme';
 
 import { Card } from '../ui/Card';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
-import { selectPowerHours } from '@/redux/selectors/readinessSelectors';
+import { selectPeakLoadHours, selectPowerHours } from '@/redux/selectors/powerSelectors';
 import { selectHasStock, selectRunway } from '@/redux/selectors/supplySelectors';
 import { spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ export function RunwaySection(): ReactElement {
   const { formatDays, formatHours } = useFormatter();
   const { waterDays, foodDays } = useStoreSelector(selectRunway);
   const powerHours = useStoreSelector(selectPowerHours);
+  const peakLoadHours = useStoreSelector(selectPeakLoadHours);
   const hasStock = useStoreSelector(selectHasStock);
   const powerText = powerHours === null ? 'Not set up' : formatHours(powerHours);
 
@@ -35,6 +36,12 @@ export function RunwaySection(): ReactElement {
           </View>
         </View>
       ))}
+      {peakLoadHours !== null && formatHours(peakLoadHours) !== powerText && (
+        <Typography variant="caption">
+          That is an average over the day. With everything on at once, your batteries last{' '}
+          {formatHours(peakLoadHours)}.
+        </Typography>
+      )}
       {!hasStock && (
         <Typography variant="caption">
           Only what you log under Supplies is counted, so you probably have more.

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
+import type { Appliance } from '@/types/content';
 import type { Outage } from '@/types/outage';
 
 import { Card } from '../ui/Card';
@@ -16,7 +17,7 @@ interface TimerCardsProps {
   outage: Outage | undefined;
   /** Adds each timer's deadline and basis, and the freezer choice. */
   isDetailed?: boolean;
-  onOpenDetails?: () => void;
+  onOpenDetails?: (appliance: Appliance) => void;
 }
 
 export function TimerCards({
@@ -24,17 +25,19 @@ export function TimerCards({
   isDetailed = false,
   onOpenDetails,
 }: TimerCardsProps): ReactElement {
-  if (!outage) return <TimersNotStartedCard onOpenGuidance={onOpenDetails} />;
+  const openFridge = onOpenDetails && (() => onOpenDetails('fridge'));
+  const openFreezer = onOpenDetails && (() => onOpenDetails('freezer'));
+  if (!outage) return <TimersNotStartedCard onOpenGuidance={openFridge} />;
 
   return (
     <>
       <Card style={styles.card}>
-        <FoodCountdown outage={outage} appliance="fridge" onPress={onOpenDetails} />
+        <FoodCountdown outage={outage} appliance="fridge" onPress={openFridge} />
         {isDetailed && <TimerExplanation outage={outage} appliance="fridge" />}
         <FridgeOpeningControls openingCount={outage.fridgeOpenedCount} />
       </Card>
       <Card style={styles.card}>
-        <FoodCountdown outage={outage} appliance="freezer" onPress={onOpenDetails} />
+        <FoodCountdown outage={outage} appliance="freezer" onPress={openFreezer} />
         {isDetailed && <FreezerLevelChoice isFreezerFull={outage.isFreezerFull} />}
         {isDetailed && <TimerExplanation outage={outage} appliance="freezer" />}
       </Card>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStoreSelector } from '@/hooks/useStore';
-import { selectPowerHours } from '@/redux/selectors/readinessSelectors';
+import { selectPowerHours } from '@/redux/selectors/powerSelectors';
 
 import { Notice } from '../ui/Notice';
 

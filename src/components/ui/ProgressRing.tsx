@@ -25,7 +25,8 @@ export function ProgressRing({ share, label, size = 60, color }: ProgressRingPro
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
-  const fontSize = Math.round(size * (label.length > 3 ? 0.25 : 0.3));
+  // A longer label is smaller, to stay clear of the ring.
+  const fontSize = Math.round(size * (0.38 - 0.04 * Math.max(label.length, 2)));
 
   const easedShare = useEasedValue(share);
   const arcProps = useAnimatedProps(() => ({

@@ -24,7 +24,6 @@ export const ICON_SYMBOLS = {
   batteryLow: defineSymbols('battery.25', 'battery_2_bar'),
   bell: defineSymbols('bell', 'notifications'),
   bellOff: defineSymbols('bell.slash', 'notifications_off'),
-  book: defineSymbols('book', 'menu_book'),
   calculator: defineSymbols('plus.forwardslash.minus', 'calculate'),
   calendar: defineSymbols('calendar', 'calendar_month'),
   car: defineSymbols('car', 'directions_car'),
@@ -45,7 +44,6 @@ export const ICON_SYMBOLS = {
   error: defineSymbols('exclamationmark.circle', 'error'),
   export: defineSymbols('square.and.arrow.up', 'upload'),
   fan: defineSymbols('fanblades', 'mode_fan'),
-  fingerprint: defineSymbols('touchid', 'fingerprint'),
   flag: defineSymbols('flag', 'flag'),
   flashlight: defineSymbols('flashlight.on.fill', 'flashlight_on'),
   food: defineSymbols('fork.knife', 'restaurant'),
@@ -98,7 +96,6 @@ export const ICON_SYMBOLS = {
   supplies: defineSymbols('archivebox', 'inventory_2'),
   trendUp: defineSymbols('chart.line.uptrend.xyaxis', 'trending_up'),
   tv: defineSymbols('tv', 'tv'),
-  undo: defineSymbols('arrow.uturn.backward', 'undo'),
   water: defineSymbols('drop', 'water_drop'),
   wind: defineSymbols('wind', 'air'),
 };

@@ -128,10 +128,11 @@ describe('other lines', () => {
   it('splits a purchase above MAX_NUMBER into valid batches', () => {
     const { purchases } = buildList([buildSupplyItem({ quantity: 0, dailyUse: 200_000 })]);
 
-    expect(splitIntoBatches(purchases.at(-1)).map(({ quantity }) => quantity)).toEqual([
-      MAX_NUMBER,
-      400_000,
-    ]);
+    expect(
+      splitIntoBatches(purchases.find(({ reason }) => reason === 'dailyUse')).map(
+        ({ quantity }) => quantity,
+      ),
+    ).toEqual([MAX_NUMBER, 400_000]);
   });
 });
 

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { calculatePowerHours } from '@/domain/power';
 import {
   calculateInfoCompleteness,
   calculatePackedShare,
@@ -11,12 +10,10 @@ import {
 import type { Snapshot } from '@/types/snapshot';
 
 import type { StoreState } from '../store';
+import { selectPowerHours } from './powerSelectors';
 import { selectRunway } from './supplySelectors';
 
 const selectRecords = (state: StoreState): Snapshot => state.records;
-
-export const selectPowerHours = ({ records }: StoreState): number | null =>
-  calculatePowerHours(records.powerSources, records.powerLoads);
 
 export const selectInfoStatus = createSelector([selectRecords], getInfoStatus);
 

@@ -69,14 +69,14 @@ export function pickBackupFile(): AsyncThunk<BackupReadResult | null> {
 
 /** Replaces every table except the vault, in one transaction. */
 export function restoreBackup({ tables }: Backup): AsyncThunk {
-  return commitChanges((unit) =>
-    unit.replaceSnapshot({
+  return commitChanges((unitOfWork) =>
+    unitOfWork.replaceSnapshot({
       ...tables,
       outages: tables.outages.filter((outage) => outage.endedAt !== null),
       digestSettings: { ...tables.digestSettings, enabled: false, lastError: null },
       queuedDigest: null,
       // The log describes the notifications of this phone, and keeps them a week apart.
-      reminderLog: unit.records.reminderLog,
+      reminderLog: unitOfWork.records.reminderLog,
     }),
   );
 }

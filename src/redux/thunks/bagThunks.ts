@@ -7,27 +7,27 @@ import type { BagTemplate } from '@/types/content';
 import { commitChanges, type UnitOfWork } from '../commitChanges';
 import type { AsyncThunk } from '../store';
 
-function requireBag(unit: UnitOfWork, bagId: number): GoBag {
-  const bag = unit.records.goBags.find((row) => row.id === bagId);
+function requireBag(unitOfWork: UnitOfWork, bagId: number): GoBag {
+  const bag = unitOfWork.records.goBags.find((row) => row.id === bagId);
   if (!bag) throw new UserFacingError('That bag has been deleted.');
   return bag;
 }
 
 export function createBlankBag(name: string): AsyncThunk<GoBag> {
-  return commitChanges((unit) =>
-    unit.saveRow('goBags', { name, template: 'blank', createdAt: unit.now }),
+  return commitChanges((unitOfWork) =>
+    unitOfWork.saveRow('goBags', { name, template: 'blank', createdAt: unitOfWork.now }),
   );
 }
 
 export function createBagFromTemplate({ template, name, items }: BagTemplate): AsyncThunk<GoBag> {
-  return commitChanges(async (unit) => {
-    const existingNames = unit.records.goBags.map((bag) => bag.name);
-    const bag = await unit.saveRow('goBags', {
+  return commitChanges(async (unitOfWork) => {
+    const existingNames = unitOfWork.records.goBags.map((bag) => bag.name);
+    const bag = await unitOfWork.saveRow('goBags', {
       name: createUniqueName(name, existingNames),
       template,
-      createdAt: unit.now,
+      createdAt: unitOfWork.now,
     });
-    await unit.saveRows(
+    await unitOfWork.saveRows(
       'bagItems',
       items.map((item, sort) => ({ ...item, bagId: bag.id, packed: false, sort })),
     );
@@ -36,23 +36,25 @@ export function createBagFromTemplate({ template, name, items }: BagTemplate): A
 }
 
 export function renameBag(bagId: number, name: string): AsyncThunk<GoBag> {
-  return commitChanges((unit) => unit.saveRow('goBags', { ...requireBag(unit, bagId), name }));
+  return commitChanges((unitOfWork) =>
+    unitOfWork.saveRow('goBags', { ...requireBag(unitOfWork, bagId), name }),
+  );
 }
 
 export function deleteBag(bagId: number): AsyncThunk {
-  return commitChanges(async (unit) => {
+  return commitChanges(async (unitOfWork) => {
     // SQLite would cascade, but the store learns only of explicit deletions.
-    const itemIds = filterItemsByBag(unit.records.bagItems, bagId).map((item) => item.id);
-    await unit.deleteRows('bagItems', itemIds);
-    await unit.deleteRows('goBags', [bagId]);
+    const itemIds = filterItemsByBag(unitOfWork.records.bagItems, bagId).map((item) => item.id);
+    await unitOfWork.deleteRows('bagItems', itemIds);
+    await unitOfWork.deleteRows('goBags', [bagId]);
   });
 }
 
 export function addBagItem(bagId: number, fields: Pick<BagItem, 'name' | 'qty'>): AsyncThunk {
-  return commitChanges(async (unit) => {
-    requireBag(unit, bagId);
-    const sort = getNextSort(filterItemsByBag(unit.records.bagItems, bagId));
-    await unit.saveRow('bagItems', { ...fields, bagId, packed: false, sort });
+  return commitChanges(async (unitOfWork) => {
+    requireBag(unitOfWork, bagId);
+    const sort = getNextSort(filterItemsByBag(unitOfWork.records.bagItems, bagId));
+    await unitOfWork.saveRow('bagItems', { ...fields, bagId, packed: false, sort });
   });
 }
 
@@ -61,9 +63,9 @@ export function updateBagItems(
   itemIds: readonly number[],
   changes: Partial<Pick<BagItem, 'name' | 'qty' | 'packed'>>,
 ): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const items = unit.records.bagItems.filter((item) => itemIds.includes(item.id));
-    await unit.saveRows(
+  return commitChanges(async (unitOfWork) => {
+    const items = unitOfWork.records.bagItems.filter((item) => itemIds.includes(item.id));
+    await unitOfWork.saveRows(
       'bagItems',
       items.map((item) => ({ ...item, ...changes })),
     );
@@ -71,31 +73,31 @@ export function updateBagItems(
 }
 
 export function deleteBagItem(itemId: number): AsyncThunk {
-  return commitChanges((unit) => unit.deleteRows('bagItems', [itemId]));
+  return commitChanges((unitOfWork) => unitOfWork.deleteRows('bagItems', [itemId]));
 }
 
 /** Undoes `deleteBagItem`. */
 export function restoreBagItem(item: BagItem): AsyncThunk {
-  return commitChanges(async (unit) => {
-    requireBag(unit, item.bagId);
-    await unit.saveRow('bagItems', item);
+  return commitChanges(async (unitOfWork) => {
+    requireBag(unitOfWork, item.bagId);
+    await unitOfWork.saveRow('bagItems', item);
   });
 }
 
 export function moveBagItem({ id, bagId }: BagItem, direction: MoveDirection): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const items = filterItemsByBag(unit.records.bagItems, bagId);
-    await unit.saveRows('bagItems', moveRow(items, id, direction));
+  return commitChanges(async (unitOfWork) => {
+    const items = filterItemsByBag(unitOfWork.records.bagItems, bagId);
+    await unitOfWork.saveRows('bagItems', moveRow(items, id, direction));
   });
 }
 
 /** Sets the `sort` of each item to its index in `orderedIds`. */
 export function reorderBagItems(orderedIds: readonly number[]): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const movedItems = unit.records.bagItems.flatMap((item) => {
+  return commitChanges(async (unitOfWork) => {
+    const movedItems = unitOfWork.records.bagItems.flatMap((item) => {
       const sort = orderedIds.indexOf(item.id);
       return sort < 0 || sort === item.sort ? [] : [{ ...item, sort }];
     });
-    await unit.saveRows('bagItems', movedItems);
+    await unitOfWork.saveRows('bagItems', movedItems);
   });
 }

@@ -11,9 +11,9 @@ import type { AsyncThunk } from '../store';
 export function deleteAllData(): AsyncThunk<{ isCleanupComplete: boolean }> {
   return async (dispatch, _getState, { database, services }) => {
     await dispatch(
-      commitChanges(async (unit) => {
-        await vaultNoteRepository.deleteAllRows(unit.transaction);
-        await unit.replaceSnapshot(EMPTY_SNAPSHOT);
+      commitChanges(async (unitOfWork) => {
+        await vaultNoteRepository.deleteAllRows(unitOfWork.transaction);
+        await unitOfWork.replaceSnapshot(EMPTY_SNAPSHOT);
       }),
     );
 

@@ -23,41 +23,44 @@ export type DeliveryOutcome =
   /** `retryDelayMs` is null after the last attempt. */
   | { type: 'failed'; message: string; retryDelayMs: number | null };
 
-function saveSettings(unit: UnitOfWork, changes: Partial<DigestSettings>): Promise<void> {
-  return unit.saveSingleton('digestSettings', { ...unit.records.digestSettings, ...changes });
+function saveSettings(unitOfWork: UnitOfWork, changes: Partial<DigestSettings>): Promise<void> {
+  return unitOfWork.saveSingleton('digestSettings', {
+    ...unitOfWork.records.digestSettings,
+    ...changes,
+  });
 }
 
 /** Turns the digest on, or edits it. A new address drops the queued digest and its error. */
 export function enableDigest({ email, weekday }: DigestFormValues): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const previous = unit.records.digestSettings;
+  return commitChanges(async (unitOfWork) => {
+    const previous = unitOfWork.records.digestSettings;
     const isNewAddress = email !== previous.email;
     const isNewSchedule = !previous.enabled || weekday !== previous.weekday;
 
-    if (isNewAddress) await unit.deleteSingleton('queuedDigest');
-    await saveSettings(unit, {
+    if (isNewAddress) await unitOfWork.deleteSingleton('queuedDigest');
+    await saveSettings(unitOfWork, {
       enabled: true,
       email,
       weekday,
       lastError: isNewAddress ? null : previous.lastError,
       lastPromptedOn: isNewSchedule
-        ? getPromptBaseline(previous.lastPromptedOn, unit.today)
+        ? getPromptBaseline(previous.lastPromptedOn, unitOfWork.today)
         : previous.lastPromptedOn,
     });
   });
 }
 
 export function disableDigest(): AsyncThunk {
-  return commitChanges(async (unit) => {
-    await unit.deleteSingleton('queuedDigest');
-    await saveSettings(unit, { enabled: false, lastError: null });
+  return commitChanges(async (unitOfWork) => {
+    await unitOfWork.deleteSingleton('queuedDigest');
+    await saveSettings(unitOfWork, { enabled: false, lastError: null });
   });
 }
 
 export function recordDigestPrompt(): AsyncThunk {
-  return commitChanges(async (unit) => {
-    if (!unit.records.digestSettings.enabled) return;
-    await saveSettings(unit, { lastPromptedOn: unit.today });
+  return commitChanges(async (unitOfWork) => {
+    if (!unitOfWork.records.digestSettings.enabled) return;
+    await saveSettings(unitOfWork, { lastPromptedOn: unitOfWork.today });
   });
 }
 
@@ -65,17 +68,17 @@ export function recordDigestPrompt(): AsyncThunk {
 export function queueDigest(body: string): AsyncThunk {
   return (dispatch, _getState, { services }) =>
     dispatch(
-      commitChanges(async (unit) => {
-        const { enabled, email } = unit.records.digestSettings;
+      commitChanges(async (unitOfWork) => {
+        const { enabled, email } = unitOfWork.records.digestSettings;
         if (!services.digestSender) throw new UserFacingError(NOT_SET_UP_MESSAGE);
         if (!enabled || email === null) throw new UserFacingError(DISABLED_MESSAGE);
 
-        await unit.saveSingleton('queuedDigest', {
+        await unitOfWork.saveSingleton('queuedDigest', {
           recipient: email,
           body,
           idempotencyKey: services.crypto.createUuid(),
           attemptCount: 0,
-          queuedAt: unit.now,
+          queuedAt: unitOfWork.now,
         });
       }),
     );
@@ -83,38 +86,38 @@ export function queueDigest(body: string): AsyncThunk {
 
 /** Commits the attempt before its request. Resolves to null when no request may be made. */
 function startAttempt(isConnected: boolean): AsyncThunk<QueuedDigest | null> {
-  return commitChanges(async (unit) => {
-    const { queuedDigest } = unit.records;
+  return commitChanges(async (unitOfWork) => {
+    const { queuedDigest } = unitOfWork.records;
     if (!queuedDigest) return null;
 
-    const dropReason = findDropReason(queuedDigest, unit.now);
+    const dropReason = findDropReason(queuedDigest, unitOfWork.now);
     if (dropReason) {
-      await unit.deleteSingleton('queuedDigest');
-      await saveSettings(unit, { lastError: dropReason });
+      await unitOfWork.deleteSingleton('queuedDigest');
+      await saveSettings(unitOfWork, { lastError: dropReason });
     }
     if (dropReason || !isConnected) return null;
 
     const digest = { ...queuedDigest, attemptCount: queuedDigest.attemptCount + 1 };
-    await unit.saveSingleton('queuedDigest', digest);
+    await unitOfWork.saveSingleton('queuedDigest', digest);
     return digest;
   });
 }
 
 /** Writes nothing when `digest` was dropped or replaced during its request. */
 function finishAttempt(digest: QueuedDigest, message: string | null): AsyncThunk<DeliveryOutcome> {
-  return commitChanges<DeliveryOutcome>(async (unit) => {
-    if (unit.records.queuedDigest?.idempotencyKey !== digest.idempotencyKey) {
+  return commitChanges<DeliveryOutcome>(async (unitOfWork) => {
+    if (unitOfWork.records.queuedDigest?.idempotencyKey !== digest.idempotencyKey) {
       return { type: 'skipped' };
     }
     if (message === null) {
-      await unit.deleteSingleton('queuedDigest');
-      await saveSettings(unit, { lastSentAt: unit.now, lastError: null });
+      await unitOfWork.deleteSingleton('queuedDigest');
+      await saveSettings(unitOfWork, { lastSentAt: unitOfWork.now, lastError: null });
       return { type: 'sent' };
     }
 
     const retryDelayMs = getRetryDelayMs(digest.attemptCount);
-    if (retryDelayMs === null) await unit.deleteSingleton('queuedDigest');
-    await saveSettings(unit, { lastError: message });
+    if (retryDelayMs === null) await unitOfWork.deleteSingleton('queuedDigest');
+    await saveSettings(unitOfWork, { lastError: message });
     return { type: 'failed', message, retryDelayMs };
   });
 }

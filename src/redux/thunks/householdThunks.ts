@@ -17,14 +17,24 @@ export function completeOnboarding(
   region: Region,
   shouldApplyPack: boolean,
 ): AsyncThunk {
-  return commitChanges(async (unit) => {
+  return commitChanges(async (unitOfWork) => {
     const { unitSystem, packKey } = region;
-    await unit.saveSingleton('preferences', { ...unit.records.preferences, unitSystem });
+    await unitOfWork.saveSingleton('preferences', {
+      ...unitOfWork.records.preferences,
+      unitSystem,
+    });
     if (shouldApplyPack) {
       const packItems = createPackItems(listPackLines(packKey, members), members, unitSystem);
-      await applySupplyChanges(unit, planPackApplication(unit.records.supplyItems, packItems));
+      await applySupplyChanges(
+        unitOfWork,
+        planPackApplication(unitOfWork.records.supplyItems, packItems),
+      );
     }
-    await unit.saveSingleton('household', { ...members, region: region.key, createdAt: unit.now });
+    await unitOfWork.saveSingleton('household', {
+      ...members,
+      region: region.key,
+      createdAt: unitOfWork.now,
+    });
   });
 }
 
@@ -32,16 +42,19 @@ export function completeOnboarding(
 export function updateHousehold(
   changes: Partial<HouseholdMembers & Pick<Household, 'region'>>,
 ): AsyncThunk {
-  return commitChanges(async (unit) => {
-    if (!unit.records.household) return;
-    const household = { ...unit.records.household, ...changes };
-    await unit.saveSingleton('household', household);
-    await applySupplyChanges(unit, planTargetUpdates(unit.records.supplyItems, household));
+  return commitChanges(async (unitOfWork) => {
+    if (!unitOfWork.records.household) return;
+    const household = { ...unitOfWork.records.household, ...changes };
+    await unitOfWork.saveSingleton('household', household);
+    await applySupplyChanges(
+      unitOfWork,
+      planTargetUpdates(unitOfWork.records.supplyItems, household),
+    );
   });
 }
 
 export function applyPackItems(packItems: readonly SupplyFields[]): AsyncThunk<unknown> {
-  return commitChanges((unit) =>
-    applySupplyChanges(unit, planPackApplication(unit.records.supplyItems, packItems)),
+  return commitChanges((unitOfWork) =>
+    applySupplyChanges(unitOfWork, planPackApplication(unitOfWork.records.supplyItems, packItems)),
   );
 }

@@ -12,18 +12,19 @@ import type { AsyncThunk } from '../store';
 function updateOpenOutage(
   getChanges: (outage: Outage, now: Timestamp) => Partial<Outage>,
 ): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const outage = findOpenOutage(unit.records.outages);
-    if (outage) await unit.saveRow('outages', { ...outage, ...getChanges(outage, unit.now) });
+  return commitChanges(async (unitOfWork) => {
+    const outage = findOpenOutage(unitOfWork.records.outages);
+    if (outage)
+      await unitOfWork.saveRow('outages', { ...outage, ...getChanges(outage, unitOfWork.now) });
   });
 }
 
 /** Does nothing while an outage is open. */
 export function startOutage(): AsyncThunk {
-  return commitChanges(async (unit) => {
-    if (findOpenOutage(unit.records.outages)) return;
-    await unit.saveRow('outages', {
-      startedAt: unit.now,
+  return commitChanges(async (unitOfWork) => {
+    if (findOpenOutage(unitOfWork.records.outages)) return;
+    await unitOfWork.saveRow('outages', {
+      startedAt: unitOfWork.now,
       endedAt: null,
       fridgeOpenedCount: 0,
       isFreezerFull: true,
@@ -37,13 +38,13 @@ export function endOutage(): AsyncThunk {
 
 /** Undoes `endOutage`. An outage that was started since then ends, so that only one is open. */
 export function reopenOutage(outageId: number): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const outage = unit.records.outages.find(({ id }) => id === outageId);
+  return commitChanges(async (unitOfWork) => {
+    const outage = unitOfWork.records.outages.find(({ id }) => id === outageId);
     if (!outage || outage.endedAt === null) return;
 
-    const openOutage = findOpenOutage(unit.records.outages);
-    if (openOutage) await unit.saveRow('outages', { ...openOutage, endedAt: unit.now });
-    await unit.saveRow('outages', { ...outage, endedAt: null });
+    const openOutage = findOpenOutage(unitOfWork.records.outages);
+    if (openOutage) await unitOfWork.saveRow('outages', { ...openOutage, endedAt: unitOfWork.now });
+    await unitOfWork.saveRow('outages', { ...outage, endedAt: null });
   });
 }
 

@@ -4,7 +4,7 @@ import { commitChanges } from '../commitChanges';
 import type { AsyncThunk } from '../store';
 
 export function updatePreferences(changes: Partial<Omit<Preferences, 'id'>>): AsyncThunk {
-  return commitChanges((unit) =>
-    unit.saveSingleton('preferences', { ...unit.records.preferences, ...changes }),
+  return commitChanges((unitOfWork) =>
+    unitOfWork.saveSingleton('preferences', { ...unitOfWork.records.preferences, ...changes }),
   );
 }

@@ -12,11 +12,11 @@ import type { AsyncThunk, StoreState } from '../store';
 function updateReminderLog(permission: NotificationPermission): AsyncThunk {
   return (dispatch, _getState, { services }) =>
     dispatch(
-      commitChanges(async (unit) => {
-        const { preferences, digestSettings, supplyItems, reminderLog } = unit.records;
+      commitChanges(async (unitOfWork) => {
+        const { preferences, digestSettings, supplyItems, reminderLog } = unitOfWork.records;
         const previousPlan = { delivered: reminderLog.delivered, scheduled: reminderLog.scheduled };
         const plan = planReminders({
-          now: new Date(unit.now),
+          now: new Date(unitOfWork.now),
           previousPlan,
           supplies: supplyItems,
           isPermitted: permission === 'granted',
@@ -25,7 +25,7 @@ function updateReminderLog(permission: NotificationPermission): AsyncThunk {
           digest: digestSettings.enabled && services.digestSender ? digestSettings : null,
         });
         if (JSON.stringify(plan) !== JSON.stringify(previousPlan)) {
-          await unit.saveSingleton('reminderLog', plan);
+          await unitOfWork.saveSingleton('reminderLog', plan);
         }
       }),
     );

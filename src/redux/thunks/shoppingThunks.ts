@@ -8,19 +8,19 @@ import { applySupplyChanges } from './supplyThunks';
 
 /** Logs the listed purchase for `lineKey`. A repeated call finds none and changes nothing. */
 export function logPurchase(lineKey: string): AsyncThunk<BatchWrite[]> {
-  return commitChanges(async (unit) => {
-    const { household, supplyItems, preferences } = unit.records;
+  return commitChanges(async (unitOfWork) => {
+    const { household, supplyItems, preferences } = unitOfWork.records;
     if (!household) return [];
 
     const { purchases } = buildShoppingList({
       household,
       supplies: supplyItems,
-      today: unit.today,
+      today: unitOfWork.today,
       goalDays: preferences.shoppingGoalDays,
       unitSystem: preferences.unitSystem,
     });
     const purchase = purchases.find((candidate) => candidate.lineKey === lineKey);
     if (!purchase) return [];
-    return applySupplyChanges(unit, planAdditions(supplyItems, splitIntoBatches(purchase)));
+    return applySupplyChanges(unitOfWork, planAdditions(supplyItems, splitIntoBatches(purchase)));
   });
 }

@@ -21,19 +21,19 @@ const ITEM_LIMIT_MESSAGE = `Tideover holds up to ${MAX_SUPPLY_ITEM_COUNT.toLocal
 
 /** The one path by which supply items are written. Pass the result to `undoBatchWrites` to undo. */
 export async function applySupplyChanges(
-  unit: UnitOfWork,
+  unitOfWork: UnitOfWork,
   { savedBatches, deletedIds }: SupplyChanges,
 ): Promise<BatchWrite[]> {
-  const { supplyItems } = unit.records;
+  const { supplyItems } = unitOfWork.records;
   const newBatchCount = savedBatches.filter((batch) => batch.id === undefined).length;
   if (supplyItems.length + newBatchCount - deletedIds.length > MAX_SUPPLY_ITEM_COUNT) {
     throw new UserFacingError(ITEM_LIMIT_MESSAGE);
   }
 
-  await unit.deleteRows('supplyItems', deletedIds);
-  const savedRows = await unit.saveRows(
+  await unitOfWork.deleteRows('supplyItems', deletedIds);
+  const savedRows = await unitOfWork.saveRows(
     'supplyItems',
-    savedBatches.map((batch) => ({ ...batch, updatedAt: unit.now })),
+    savedBatches.map((batch) => ({ ...batch, updatedAt: unitOfWork.now })),
   );
 
   const changedIds = new Set([...deletedIds, ...savedRows.map(({ id }) => id)]);
@@ -48,51 +48,53 @@ export async function applySupplyChanges(
 
 /** Adds all of `additions` in one transaction. */
 export function addSupplies(additions: readonly SupplyFields[]): AsyncThunk<BatchWrite[]> {
-  return commitChanges((unit) =>
-    applySupplyChanges(unit, planAdditions(unit.records.supplyItems, additions)),
+  return commitChanges((unitOfWork) =>
+    applySupplyChanges(unitOfWork, planAdditions(unitOfWork.records.supplyItems, additions)),
   );
 }
 
 export function editSupply(id: number, edited: SupplyFields): AsyncThunk<unknown> {
-  return commitChanges((unit) => {
-    const { household, supplyItems } = unit.records;
+  return commitChanges((unitOfWork) => {
+    const { household, supplyItems } = unitOfWork.records;
     const original = supplyItems.find((item) => item.id === id);
     const changes =
       household && original
         ? planEdit(household, supplyItems, original, edited)
         : planAdditions(supplyItems, [edited]);
-    return applySupplyChanges(unit, changes);
+    return applySupplyChanges(unitOfWork, changes);
   });
 }
 
 export function deleteSupplies(ids: number[]): AsyncThunk<unknown> {
-  return commitChanges((unit) => applySupplyChanges(unit, { savedBatches: [], deletedIds: ids }));
+  return commitChanges((unitOfWork) =>
+    applySupplyChanges(unitOfWork, { savedBatches: [], deletedIds: ids }),
+  );
 }
 
 export function increaseQuantity(identity: LineIdentity): AsyncThunk {
-  return commitChanges(async (unit) => {
-    const line = findLine(unit.records.supplyItems, identity);
-    if (line) await applySupplyChanges(unit, planIncrease(line, unit.today));
+  return commitChanges(async (unitOfWork) => {
+    const line = findLine(unitOfWork.records.supplyItems, identity);
+    if (line) await applySupplyChanges(unitOfWork, planIncrease(line, unitOfWork.today));
   });
 }
 
 export function decreaseQuantity(identity: LineIdentity): AsyncThunk<BatchWrite[]> {
-  return commitChanges(async (unit) => {
-    const line = findLine(unit.records.supplyItems, identity);
-    const changes = line && planDecrease(line, unit.today);
-    return changes ? applySupplyChanges(unit, changes) : [];
+  return commitChanges(async (unitOfWork) => {
+    const line = findLine(unitOfWork.records.supplyItems, identity);
+    const changes = line && planDecrease(line, unitOfWork.today);
+    return changes ? applySupplyChanges(unitOfWork, changes) : [];
   });
 }
 
 /** Clears the expired batches among `ids`. */
 export function clearExpiredBatches(ids: readonly number[]): AsyncThunk<BatchWrite[]> {
   const clearedIds = new Set(ids);
-  return commitChanges((unit) =>
+  return commitChanges((unitOfWork) =>
     applySupplyChanges(
-      unit,
+      unitOfWork,
       planClearing(
-        unit.records.supplyItems,
-        (batch) => clearedIds.has(batch.id) && isExpired(batch, unit.today),
+        unitOfWork.records.supplyItems,
+        (batch) => clearedIds.has(batch.id) && isExpired(batch, unitOfWork.today),
       ),
     ),
   );
@@ -103,14 +105,14 @@ export function replaceBatches(
   expiresOn: CalendarDate | null,
 ): AsyncThunk<BatchWrite[]> {
   const replacedIds = new Set(ids);
-  return commitChanges((unit) => {
-    const batches = unit.records.supplyItems.filter(({ id }) => replacedIds.has(id));
-    return applySupplyChanges(unit, planReplacement(batches, expiresOn));
+  return commitChanges((unitOfWork) => {
+    const batches = unitOfWork.records.supplyItems.filter(({ id }) => replacedIds.has(id));
+    return applySupplyChanges(unitOfWork, planReplacement(batches, expiresOn));
   });
 }
 
 export function undoBatchWrites(writes: readonly BatchWrite[]): AsyncThunk<unknown> {
-  return commitChanges((unit) =>
-    applySupplyChanges(unit, planUndo(unit.records.supplyItems, writes)),
+  return commitChanges((unitOfWork) =>
+    applySupplyChanges(unitOfWork, planUndo(unitOfWork.records.supplyItems, writes)),
   );
 }

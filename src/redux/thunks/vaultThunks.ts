@@ -53,10 +53,10 @@ export function saveVaultNote(
 ): AsyncThunk<number> {
   return (dispatch, _getState, { services }) =>
     dispatch(
-      commitChanges(async (unit) => {
+      commitChanges(async (unitOfWork) => {
         const encryptedFields = await encryptNote(services.crypto, key, content);
-        const [note] = await vaultNoteRepository.saveRows(unit.transaction, [
-          { id, ...encryptedFields, updatedAt: unit.now },
+        const [note] = await vaultNoteRepository.saveRows(unitOfWork.transaction, [
+          { id, ...encryptedFields, updatedAt: unitOfWork.now },
         ]);
         if (!note) throw new Error('Saving to vaultNotes returned no row');
         return note.id;
@@ -65,10 +65,12 @@ export function saveVaultNote(
 }
 
 export function deleteVaultNote(id: number): AsyncThunk {
-  return commitChanges((unit) => vaultNoteRepository.deleteRows(unit.transaction, [id]));
+  return commitChanges((unitOfWork) =>
+    vaultNoteRepository.deleteRows(unitOfWork.transaction, [id]),
+  );
 }
 
 /** The next `loadVaultKey` finds no notes and replaces any stored key. */
 export function deleteAllVaultNotes(): AsyncThunk {
-  return commitChanges((unit) => vaultNoteRepository.deleteAllRows(unit.transaction));
+  return commitChanges((unitOfWork) => vaultNoteRepository.deleteAllRows(unitOfWork.transaction));
 }

@@ -1,3 +1,4 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { LightStatusBar } from '@/components/common/LightStatusBar';
@@ -9,12 +10,13 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { DISCLAIMER } from '@/content/disclaimer';
 import { FOOD_GUIDANCE_SOURCE } from '@/content/foodSafety';
-import { hasExpiredTimer } from '@/domain/outageTimers';
+import { calculateRemainingSeconds } from '@/domain/outageTimers';
 import { DesignTokensContext } from '@/hooks/useDesignTokens';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectOpenOutage } from '@/redux/selectors/outageSelectors';
 import { outageTokens } from '@/theme';
+import type { RouteParamList } from '@/types/navigation';
 
 const TABS = [
   { value: 'timers', label: 'Timers' },
@@ -25,10 +27,13 @@ const TABS = [
 type Tab = (typeof TABS)[number]['value'];
 
 export function FoodTimerScreen(): ReactElement {
+  const { appliance } = useRoute<RouteProp<RouteParamList, 'FoodTimer'>>().params;
   const { clock } = useServices();
   const outage = useStoreSelector(selectOpenOutage);
   const [tab, setTab] = useState<Tab>(() =>
-    !outage || hasExpiredTimer(outage, clock.getNow()) ? 'foodGuide' : 'timers',
+    !outage || calculateRemainingSeconds(outage, appliance, clock.getNow()) === 0
+      ? 'foodGuide'
+      : 'timers',
   );
 
   return (

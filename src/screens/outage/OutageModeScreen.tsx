@@ -68,7 +68,10 @@ export function OutageModeScreen(): ReactElement {
         }
       >
         {areLightsFirst && <LightButtons />}
-        <TimerCards outage={outage} onOpenDetails={() => navigation.navigate('FoodTimer')} />
+        <TimerCards
+          outage={outage}
+          onOpenDetails={(appliance) => navigation.navigate('FoodTimer', { appliance })}
+        />
         {!areLightsFirst && <LightButtons />}
         <PlanSection />
         <CallSection />

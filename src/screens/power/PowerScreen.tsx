@@ -11,8 +11,11 @@ import { Typography } from '@/components/ui/Typography';
 import { CONVERSION_EFFICIENCY } from '@/domain/power';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
-import { selectPeakLoadHours, selectPowerLoads } from '@/redux/selectors/powerSelectors';
-import { selectPowerHours } from '@/redux/selectors/readinessSelectors';
+import {
+  selectPeakLoadHours,
+  selectPowerLoads,
+  selectPowerHours,
+} from '@/redux/selectors/powerSelectors';
 import type { PowerLoad } from '@/types/power';
 
 export function PowerScreen(): ReactElement {

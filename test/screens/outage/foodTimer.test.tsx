@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { FOOD_GUIDANCE_CONDITIONS } from '@/content/foodSafety';
 
-import { openTab, press, pressSystemBack, relaunchApp, typeInto } from '../../support/renderApp';
+import { buildOutage } from '../../support/builders';
+import {
+  openTab,
+  press,
+  pressSystemBack,
+  relaunchApp,
+  renderApp,
+  typeInto,
+} from '../../support/renderApp';
 import { failWrites } from '../../support/testServices';
 import { renderOutage } from './renderOutage';
 
@@ -121,4 +129,14 @@ describe('the food guide', () => {
     expect(screen.getByText('Not on the list')).toBeOnTheScreen();
     expect(screen.getByText(/If you are unsure, throw it out/)).toBeOnTheScreen();
   });
+});
+
+it('opens the timers from a running freezer timer after the fridge has reached zero', async () => {
+  await renderApp({
+    outages: [buildOutage({ startedAt: new Date(2027, 0, 11, 1).toISOString() })],
+  });
+
+  await press(/^Freezer/);
+
+  expect(screen.getByRole('tab', { name: 'Timers' })).toBeSelected();
 });

@@ -1,31 +1,28 @@
+import { clickButtons } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
-function click(page, name, role = 'button') {
-  return page.getByRole(role, { name }).first().click();
-}
-
 async function openHouseholdStep(page) {
-  await click(page, 'I understand', 'checkbox');
-  await click(page, 'Get started');
-  await click(page, 'More adults');
-  await click(page, 'More children');
-  await click(page, 'Add dog');
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
+  await clickButtons(page, 'Get started');
+  await clickButtons(page, 'More adults');
+  await clickButtons(page, 'More children');
+  await clickButtons(page, 'Add dog');
 }
 
 async function openRegionStep(page) {
   await openHouseholdStep(page);
-  await click(page, 'Next');
+  await clickButtons(page, 'Next');
 }
 
 async function openPackStep(page) {
   await openRegionStep(page);
-  await click(page, 'US hurricane area', 'radio');
-  await click(page, 'Next');
+  await page.getByRole('radio', { name: 'US hurricane area' }).click();
+  await clickButtons(page, 'Next');
 }
 
 async function openSetting(page, name) {
-  await click(page, 'Settings');
-  await click(page, name);
+  await clickButtons(page, 'Settings');
+  await clickButtons(page, name);
 }
 
 export const states: ScreenState[] = [
@@ -33,7 +30,7 @@ export const states: ScreenState[] = [
   {
     name: 'onboarding-disclaimer',
     scenario: 'fresh',
-    prepare: (page) => click(page, 'Get started'),
+    prepare: (page) => clickButtons(page, 'Get started'),
   },
   { name: 'onboarding-household', scenario: 'fresh', prepare: openHouseholdStep },
   { name: 'onboarding-region', scenario: 'fresh', prepare: openRegionStep },
@@ -41,7 +38,7 @@ export const states: ScreenState[] = [
   { name: 'dashboard', scenario: 'family' },
   { name: 'dashboard-empty', scenario: 'empty' },
   { name: 'dashboard-long-names', scenario: 'longNames' },
-  { name: 'settings', scenario: 'family', prepare: (page) => click(page, 'Settings') },
+  { name: 'settings', scenario: 'family', prepare: (page) => clickButtons(page, 'Settings') },
   { name: 'settings-units', scenario: 'family', prepare: (page) => openSetting(page, 'Units') },
   {
     name: 'settings-disclaimer',
@@ -59,7 +56,7 @@ export const states: ScreenState[] = [
     scenario: 'family',
     async prepare(page) {
       await openSetting(page, 'Region');
-      await click(page, 'US wildfire area', 'radio');
+      await page.getByRole('radio', { name: 'US wildfire area' }).click();
     },
   },
 ];

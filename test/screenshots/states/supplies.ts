@@ -1,8 +1,5 @@
+import { clickButtons } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
-
-function click(page, name, role = 'button') {
-  return page.getByRole(role, { name }).first().click();
-}
 
 function fill(page, name, text) {
   return page.getByRole('textbox', { name }).last().fill(text);
@@ -14,7 +11,7 @@ function defineState(name, scenario, prepare = async (_page) => {}): ScreenState
     name,
     scenario,
     async prepare(page) {
-      await click(page, 'Supplies', 'tab');
+      await page.getByRole('tab', { name: 'Supplies' }).click();
       await prepare(page);
     },
   };
@@ -24,56 +21,58 @@ export const states: ScreenState[] = [
   defineState('supplies', 'family'),
   defineState('supplies-empty', 'empty'),
   defineState('supplies-long-names', 'longNames'),
-  defineState('supplies-expiring', 'family', (page) => click(page, 'Expiring', 'radio')),
+  defineState('supplies-expiring', 'family', (page) =>
+    page.getByRole('radio', { name: 'Expiring' }).click(),
+  ),
   defineState('supplies-no-matches', 'family', (page) => fill(page, 'Search supplies', 'piano')),
-  defineState('supplies-locations', 'family', (page) => click(page, 'Location')),
+  defineState('supplies-locations', 'family', (page) => clickButtons(page, 'Location')),
   defineState('supplies-batches', 'family', async (page) => {
-    await click(page, /^Baked beans/);
-    await click(page, 'Use some Baked beans');
+    await clickButtons(page, /^Baked beans/);
+    await clickButtons(page, 'Use some Baked beans');
   }),
   defineState('supplies-replace', 'family', async (page) => {
-    await click(page, 'Expiring', 'radio');
-    await click(page, 'Replace expired');
+    await page.getByRole('radio', { name: 'Expiring' }).click();
+    await clickButtons(page, 'Replace expired');
   }),
-  defineState('supply-editor', 'family', (page) => click(page, /^Bottled water/)),
+  defineState('supply-editor', 'family', (page) => clickButtons(page, /^Bottled water/)),
   defineState('supply-editor-suggestions', 'family', async (page) => {
-    await click(page, 'Add a supply');
+    await clickButtons(page, 'Add a supply');
     await fill(page, 'Name', 'ric');
   }),
   defineState('supply-editor-typical', 'family', async (page) => {
-    await click(page, 'Add a supply');
+    await clickButtons(page, 'Add a supply');
     await fill(page, 'Name', 'tuna');
-    await click(page, /^Canned tuna/);
+    await clickButtons(page, /^Canned tuna/);
   }),
   defineState('supply-editor-errors', 'family', async (page) => {
-    await click(page, 'Add a supply');
+    await clickButtons(page, 'Add a supply');
     await fill(page, 'Quantity', '1,500');
     await fill(page, 'Expiry date', '2/28');
-    await click(page, 'Save');
+    await clickButtons(page, 'Save');
   }),
   defineState('supply-editor-details', 'family', async (page) => {
-    await click(page, /^Bottled water/);
-    await click(page, 'Target, daily use');
+    await clickButtons(page, /^Bottled water/);
+    await clickButtons(page, 'Target, daily use');
     await page.getByRole('button', { name: 'Add a batch' }).scrollIntoViewIfNeeded();
   }),
   defineState('supply-editor-unit', 'family', async (page) => {
-    await click(page, /^Bottled water/);
-    await click(page, 'Unit:');
+    await clickButtons(page, /^Bottled water/);
+    await clickButtons(page, 'Unit:');
   }),
   defineState('supply-editor-multipack', 'family', async (page) => {
-    await click(page, /^Bottled water/);
-    await click(page, 'Read it off the label');
+    await clickButtons(page, /^Bottled water/);
+    await clickButtons(page, 'Read it off the label');
     await fill(page, 'Bottles in the pack', '24');
     await fill(page, 'Each bottle', '500');
   }),
   defineState('supply-editor-calories', 'family', async (page) => {
-    await click(page, 'Add a supply');
-    await click(page, 'Read it off the label');
+    await clickButtons(page, 'Add a supply');
+    await clickButtons(page, 'Read it off the label');
     await fill(page, 'Calories per 100 g', '94');
     await fill(page, 'Weight', '415');
   }),
   defineState('supply-editor-delete', 'family', async (page) => {
-    await click(page, /^Bottled water/);
-    await click(page, 'Delete supply');
+    await clickButtons(page, /^Bottled water/);
+    await clickButtons(page, 'Delete supply');
   }),
 ];
