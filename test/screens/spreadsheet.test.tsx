@@ -150,9 +150,29 @@ describe('import', () => {
     expect(screen.getByText('2 rows are already in your supplies')).toBeOnTheScreen();
   });
 
-  it('skips existing lines on request', async () => {
+  it('does not double the stock when an export is imported again', async () => {
     const water = buildWaterItem({ quantity: 5 });
     const services = await chooseCsv(exportSuppliesCsv([water, buildFoodItem()], 'en-US'), [water]);
+
+    await press('Import 1 row');
+
+    expect(await readSupplies(services)).toMatchObject([{ quantity: 5 }, { name: 'Beans' }]);
+  });
+
+  it('adds another quantity to an existing line', async () => {
+    const services = await chooseCsv(
+      exportSuppliesCsv([buildWaterItem({ quantity: 3 })], 'en-US'),
+      [buildWaterItem({ quantity: 5 })],
+    );
+
+    await press('Import 1 row');
+
+    expect(await readSupplies(services)).toMatchObject([{ quantity: 8 }]);
+  });
+
+  it('skips existing lines on request', async () => {
+    const csv = exportSuppliesCsv([buildWaterItem({ quantity: 3 }), buildFoodItem()], 'en-US');
+    const services = await chooseCsv(csv, [buildWaterItem({ quantity: 5 })]);
 
     await press('Skip what I already have', 'switch');
     await press('Import 1 row');

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { getLineKey } from '@/domain/supplies/lines';
+import { findExistingItems, hasRepeatedBatch } from '@/domain/existingStock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useSubmission } from '@/hooks/useSubmission';
@@ -9,7 +9,7 @@ import { useUndoableChange } from '@/hooks/useUndoableChange';
 import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
 import { addSupplies } from '@/redux/thunks/supplyThunks';
 import { spacing } from '@/theme';
-import type { SupplyFields, SupplyItem } from '@/types/supplies';
+import type { SupplyFields } from '@/types/supplies';
 import type { CsvPreview, CsvProblem } from '@/validations/csv/csvResult';
 
 import { DetailScreen } from '../layout/DetailScreen';
@@ -20,15 +20,6 @@ import { ListRow } from '../ui/ListRow';
 import { SectionHeading } from '../ui/SectionHeading';
 import { ImportItemRow } from './ImportItemRow';
 import { ImportSummary } from './ImportSummary';
-
-/** The `items` whose line is in stock. An empty line, as from a starter pack, cannot be doubled. */
-function findExistingItems(
-  items: readonly SupplyFields[],
-  supplies: readonly SupplyItem[],
-): Set<SupplyFields> {
-  const lineKeys = new Set(supplies.filter(({ quantity }) => quantity > 0).map(getLineKey));
-  return new Set(items.filter((item) => lineKeys.has(getLineKey(item))));
-}
 
 function describeLocation({ rowNumber, columnName }: CsvProblem): string {
   return columnName === null ? `Row ${rowNumber}` : `Row ${rowNumber}, column “${columnName}”`;
@@ -44,7 +35,9 @@ export function ImportPreview({ fileName, preview, onClose }: ImportPreviewProps
   const runUndoableChange = useUndoableChange();
   const { formatCount } = useFormatter();
   const supplies = useStoreSelector(selectSupplyItems);
-  const [shouldSkipExisting, setShouldSkipExisting] = useState(false);
+  const [shouldSkipExisting, setShouldSkipExisting] = useState(() =>
+    hasRepeatedBatch(preview.items, supplies),
+  );
 
   const existingItems = useMemo(
     () => findExistingItems(preview.items, supplies),

@@ -87,8 +87,8 @@ export function renderWalletCards(info: HouseholdInfo): Html {
   return html`<section class="wallet">
     <h2>Wallet cards</h2>
     <p class="instructions muted">
-      Print single-sided at 100%, then cut along the dashed lines. Each card is the size of a bank
-      card.
+      Print single-sided at 100%, then cut along the dashed lines. Each card is about the size of a
+      bank card.
     </p>
     <div class="cards">
       ${repeatHtml(renderContactCard(info), contactCardCount)}

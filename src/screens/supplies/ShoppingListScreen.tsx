@@ -29,6 +29,8 @@ import { showErrorToast } from '@/services/toasts';
 import { spacing } from '@/theme';
 import type { SupplyItem } from '@/types/supplies';
 
+/** In screen heights. The default of 21 mounts hundreds of rows of a long list. */
+const WINDOW_SIZE = 5;
 const SHARE_FAILED_MESSAGE = 'The list could not be shared. Please try again.';
 
 export function ShoppingListScreen(): ReactElement {
@@ -73,6 +75,7 @@ export function ShoppingListScreen(): ReactElement {
         sections={sections}
         keyExtractor={(row) => ('lineKey' in row ? row.lineKey : String(row.id))}
         initialNumToRender={20}
+        windowSize={WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={<ShoppingListHeader hasPurchases={list.purchases.length > 0} />}

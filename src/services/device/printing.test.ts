@@ -10,6 +10,7 @@ it('prints the HTML without writing a file', async () => {
   expect(printAsync).toHaveBeenLastCalledWith({
     html: '<p>Plan</p>',
     margins: { top: 40, bottom: 40, left: 0, right: 0 },
+    textZoom: 100,
   });
 });
 

@@ -2,15 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FOOD_GUIDANCE_CONDITIONS } from '@/content/foodSafety';
 
-import { buildOutage } from '../../support/builders';
-import {
-  openTab,
-  press,
-  pressSystemBack,
-  relaunchApp,
-  renderApp,
-  typeInto,
-} from '../../support/renderApp';
+import { openTab, press, pressSystemBack, relaunchApp, typeInto } from '../../support/renderApp';
 import { failWrites } from '../../support/testServices';
 import { renderOutage } from './renderOutage';
 
@@ -132,9 +124,7 @@ describe('the food guide', () => {
 });
 
 it('opens the timers from a running freezer timer after the fridge has reached zero', async () => {
-  await renderApp({
-    outages: [buildOutage({ startedAt: new Date(2027, 0, 11, 1).toISOString() })],
-  });
+  await renderOutage({ start: '01:00' });
 
   await press(/^Freezer/);
 
