@@ -98,6 +98,28 @@ describe('search and filters', () => {
 
     expect(listLineNames()).toHaveLength(4);
   });
+
+  it('shows a new supply that the search would hide', async () => {
+    await openSupplies();
+    await typeInto('Search supplies', 'piano');
+
+    await press('Add a supply');
+    await typeInto('Name', 'Plum jam');
+    await typeInto('Quantity', '2');
+    await press('Save');
+
+    expect(listLineNames()).toContain('Plum jam');
+  });
+
+  it('keeps the search after an edit', async () => {
+    await openSupplies();
+    await typeInto('Search supplies', 'flash');
+
+    await press(/^Flashlight/);
+    await press('Save');
+
+    expect(listLineNames()).toEqual(['Flashlight']);
+  });
 });
 
 describe('changing quantities', () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useFieldArray, type Control } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import type { Formatter } from '@/domain/formatter';
 import { MAX_MEMBER_COUNT } from '@/domain/limits';
@@ -21,6 +22,9 @@ const PEOPLE = [
   { name: 'children', title: 'Children', icon: 'child', min: 0 },
 ] as const;
 
+/** The window width, at normal text size, that fits an icon beside "Children" and its stepper. */
+const MIN_ICON_WIDTH = 340;
+
 interface HouseholdFieldsProps {
   control: Control<HouseholdFormValues, unknown, HouseholdMembers>;
   formatter: Formatter;
@@ -28,6 +32,8 @@ interface HouseholdFieldsProps {
 
 export function HouseholdFields({ control, formatter }: HouseholdFieldsProps): ReactElement {
   const { fields: pets, append, remove } = useFieldArray({ control, name: 'pets' });
+  const { width, fontScale } = useWindowDimensions();
+  const canFitIcon = width / fontScale >= MIN_ICON_WIDTH;
 
   return (
     <>
@@ -40,7 +46,7 @@ export function HouseholdFields({ control, formatter }: HouseholdFieldsProps): R
             render={({ field }) => (
               <ListRow
                 title={title}
-                leading={<IconCircle icon={icon} />}
+                leading={canFitIcon && <IconCircle icon={icon} />}
                 isActionWide
                 action={
                   <CountStepper

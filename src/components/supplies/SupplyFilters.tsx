@@ -33,9 +33,13 @@ export function SupplyFilters({
     { value: 'belowTarget', label: `Below target · ${formatNumber(counts.belowTarget)}` },
   ];
   const locationActions: MenuAction[] = [
-    { icon: 'home', label: 'Everywhere', onPress: () => onChangeLocation(null) },
+    {
+      icon: storageLocation === null ? 'check' : 'home',
+      label: 'Everywhere',
+      onPress: () => onChangeLocation(null),
+    },
     ...locations.map((label): MenuAction => ({
-      icon: 'location',
+      icon: label === storageLocation ? 'check' : 'location',
       label,
       onPress: () => onChangeLocation(label),
     })),
@@ -63,7 +67,7 @@ export function SupplyFilters({
       </ChipRow>
       {isMenuOpen && (
         <MenuSheet
-          title="Show what is stored in"
+          title="Storage location"
           actions={locationActions}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -1,12 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { BatchDraft } from '@/domain/supplies/supplyChanges';
-import { searchLines } from '@/domain/supplies/lineSearch';
+import { searchLines, type LineCriteria } from '@/domain/supplies/lineSearch';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectLineSections } from '@/redux/selectors/supplyListSelectors';
 import { spacing } from '@/theme';
-import type { LineFilter } from '@/types/supplies';
 
 import { SearchField } from '../form/SearchField';
 import { screenStyles } from '../layout/ScreenFrame';
@@ -20,34 +19,25 @@ import { SupplyRow } from './SupplyRow';
 const WINDOW_SIZE = 5;
 
 interface SupplyListProps {
-  filter: LineFilter;
-  onChangeFilter: (filter: LineFilter) => void;
+  criteria: LineCriteria;
+  onChangeCriteria: (change: Partial<LineCriteria>) => void;
+  onShowAll: () => void;
   onOpenEditor: (subject: BatchDraft) => void;
 }
 
 export function SupplyList({
-  filter,
-  onChangeFilter,
+  criteria,
+  onChangeCriteria,
+  onShowAll,
   onOpenEditor,
 }: SupplyListProps): ReactElement {
   const allSections = useStoreSelector(selectLineSections);
-  const [query, setQuery] = useState('');
-  const [storageLocation, setStorageLocation] = useState<string | null>(null);
-  const criteria = useMemo(
-    () => ({ query, filter, storageLocation }),
-    [query, filter, storageLocation],
-  );
+  const { query, filter, storageLocation } = criteria;
   const sections = useMemo(
     () =>
       searchLines(allSections, criteria).map((section) => ({ ...section, key: section.category })),
     [allSections, criteria],
   );
-
-  function showAllSupplies(): void {
-    setQuery('');
-    setStorageLocation(null);
-    onChangeFilter('all');
-  }
 
   return (
     <SectionList
@@ -59,12 +49,16 @@ export function SupplyList({
       contentContainerStyle={screenStyles.listContent}
       ListHeaderComponent={
         <View style={styles.header}>
-          <SearchField label="Search supplies" value={query} onChangeText={setQuery} />
+          <SearchField
+            label="Search supplies"
+            value={query}
+            onChangeText={(text) => onChangeCriteria({ query: text })}
+          />
           <SupplyFilters
             filter={filter}
             storageLocation={storageLocation}
-            onChangeFilter={onChangeFilter}
-            onChangeLocation={setStorageLocation}
+            onChangeFilter={(value) => onChangeCriteria({ filter: value })}
+            onChangeLocation={(value) => onChangeCriteria({ storageLocation: value })}
           />
           {filter === 'expiring' && (
             <ClearExpiredButton sections={sections} storageLocation={storageLocation} />
@@ -73,7 +67,7 @@ export function SupplyList({
       }
       ListEmptyComponent={
         <View style={styles.empty}>
-          <NoMatchesPanel criteria={criteria} onShowAll={showAllSupplies} />
+          <NoMatchesPanel criteria={criteria} onShowAll={onShowAll} />
         </View>
       }
       renderSectionHeader={({ section }) => <CategoryHeader category={section.category} />}
@@ -92,6 +86,6 @@ export function SupplyList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, marginBottom: -spacing.sm },
+  header: { gap: spacing.sm, marginBottom: -spacing.xs },
   empty: { marginTop: spacing.lg },
 });

@@ -5,29 +5,33 @@ import { View } from 'react-native';
 import { isRunwayCategory } from '@/domain/runway';
 import { findCatalogEntryByName } from '@/domain/supplies/catalogItems';
 import { describeCatalogEntry } from '@/domain/supplies/catalogText';
-import { getSizeLabel } from '@/domain/supplies/containerSize';
+import { findLabelMeasure } from '@/domain/supplies/labelAmounts';
 import { measureMultipack, type Multipack } from '@/domain/supplies/multipack';
-import { canKeepFactors, getLitersPerVolumeUnit, isMeasureUnit } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatContainerSize } from '@/validations/supplyEditor';
 
-import { FieldRow } from '../form/FieldRow';
-import { FormTextField } from '../form/FormTextField';
-import { SelectField } from '../form/SelectField';
 import { TextLink } from '../ui/TextLink';
 import { Typography } from '../ui/Typography';
+import { AmountRow } from './AmountRow';
+import { CaloriesPerMeasureSheet } from './CaloriesPerMeasureSheet';
 import { CaloriesSheet } from './CaloriesSheet';
 import { MultipackSheet } from './MultipackSheet';
 import { fillFields, type SupplyForm } from './supplyForm';
 import { UnitSheet } from './UnitSheet';
+import type { AmountControls } from './useAmountControls';
 
 interface AmountFieldsProps {
   form: SupplyForm;
+  amountControls: AmountControls;
   shouldFocus: boolean;
 }
 
 /** Quantity, unit, and the liters or calories in one unit. */
-export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactElement {
+export function AmountFields({
+  form,
+  amountControls,
+  shouldFocus,
+}: AmountFieldsProps): ReactElement {
   const { control } = form;
   const formatter = useFormatter();
   const [name, category, unit, kcalPerUnit] = useWatch({
@@ -37,60 +41,34 @@ export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactEle
   const [openSheet, setOpenSheet] = useState<'unit' | 'water' | 'food' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const hasVolumeUnit = getLitersPerVolumeUnit(unit) !== null;
+  const labelMeasure = findLabelMeasure(unit);
   const entry = category === 'food' ? findCatalogEntryByName(name) : undefined;
   const isTypicalValue =
     entry?.category === 'food' &&
     entry.unit === unit &&
     kcalPerUnit === formatter.formatInput(entry.kcalPerUnit);
 
-  function changeUnit(newUnit: string): void {
-    const clearedFactors = canKeepFactors(unit, newUnit)
-      ? {}
-      : { litersPerUnit: '', kcalPerUnit: '' };
-    fillFields(form, { unit: newUnit, ...clearedFactors });
-  }
-
   function applyMultipack(multipack: Multipack): void {
     const amount = measureMultipack(multipack, unit);
-    // A typed quantity still holds while the unit stays the same.
-    const typedQuantity = amount.unit === unit ? form.getValues('quantity') : '';
-    fillFields(form, {
-      quantity: typedQuantity || formatter.formatInput(amount.quantity),
-      unit: amount.unit,
-      litersPerUnit: formatContainerSize(amount.litersPerUnit, formatter),
+    amountControls.changeMeasure({ unit: amount.unit });
+    amountControls.suggestQuantity(formatter.formatInput(amount.quantity), {
+      canKeepEntered: amount.unit === unit,
     });
+    fillFields(form, { litersPerUnit: formatContainerSize(amount.litersPerUnit, formatter) });
+  }
+
+  function applyCalories(kcal: number): void {
+    fillFields(form, { kcalPerUnit: formatter.formatInput(kcal) });
   }
 
   return (
     <View>
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="quantity"
-          label="Quantity"
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-          autoFocus={shouldFocus}
-        />
-        <SelectField label="Unit" value={unit} onPress={() => setOpenSheet('unit')} />
-        {category === 'water' && !hasVolumeUnit && (
-          <FormTextField
-            control={control}
-            name="litersPerUnit"
-            label={getSizeLabel(formatter.unitSystem)}
-            keyboardType="decimal-pad"
-          />
-        )}
-        {category === 'food' && (
-          <FormTextField
-            control={control}
-            name="kcalPerUnit"
-            label={isMeasureUnit(unit) ? `Calories per ${unit}` : 'Calories each'}
-            keyboardType="decimal-pad"
-          />
-        )}
-      </FieldRow>
+      <AmountRow
+        form={form}
+        shouldFocus={shouldFocus}
+        onChangeQuantity={amountControls.markQuantityEntered}
+        onPressUnit={() => setOpenSheet('unit')}
+      />
       {isRunwayCategory(category) && (
         <TextLink
           icon="calculator"
@@ -104,14 +82,24 @@ export function AmountFields({ form, shouldFocus }: AmountFieldsProps): ReactEle
         </Typography>
       )}
 
-      {openSheet === 'unit' && <UnitSheet unit={unit} onSelect={changeUnit} onClose={closeSheet} />}
-      {openSheet === 'water' && <MultipackSheet onApply={applyMultipack} onClose={closeSheet} />}
-      {openSheet === 'food' && (
-        <CaloriesSheet
+      {openSheet === 'unit' && (
+        <UnitSheet
           unit={unit}
-          onApply={(kcal) => fillFields(form, { kcalPerUnit: formatter.formatInput(kcal) })}
+          onSelect={(newUnit) => amountControls.changeMeasure({ unit: newUnit })}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === 'water' && <MultipackSheet onApply={applyMultipack} onClose={closeSheet} />}
+      {openSheet === 'food' && labelMeasure && (
+        <CaloriesPerMeasureSheet
+          unit={unit}
+          measure={labelMeasure}
+          onApply={applyCalories}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'food' && !labelMeasure && (
+        <CaloriesSheet unit={unit} onApply={applyCalories} onClose={closeSheet} />
       )}
     </View>
   );

@@ -23,7 +23,7 @@ const BASES = [
 ] as const;
 
 interface CaloriesSheetProps {
-  /** The supply's unit, for one of which the calories are calculated. */
+  /** The supply's count unit, for one of which the calories are calculated. */
   unit: string;
   onApply: (kcal: number) => void;
   onClose: () => void;
@@ -32,11 +32,8 @@ interface CaloriesSheetProps {
 export function CaloriesSheet({ unit, onApply, onClose }: CaloriesSheetProps): ReactElement {
   const formatter = useFormatter();
   const isUs = formatter.unitSystem === 'us';
-  const supplyWeightUnit = UNIT_CHOICES.find(({ value }) => value === unit)?.value;
-  const [basis, setBasis] = useState<'weight' | 'servings'>(
-    isUs && !supplyWeightUnit ? 'servings' : 'weight',
-  );
-  const [weightUnit, setWeightUnit] = useState<WeightUnit>(supplyWeightUnit ?? (isUs ? 'oz' : 'g'));
+  const [basis, setBasis] = useState<'weight' | 'servings'>(isUs ? 'servings' : 'weight');
+  const [weightUnit, setWeightUnit] = useState<WeightUnit>(isUs ? 'oz' : 'g');
   const singularUnit = inflectUnit(unit, 1);
 
   function calculateKcal({ rate, multiplier }: LabelAmounts<number>): number {
@@ -53,7 +50,6 @@ export function CaloriesSheet({ unit, onApply, onClose }: CaloriesSheetProps): R
           ? { rate: 'Calories per 100 g', multiplier: `Weight (${weightUnit})` }
           : { rate: 'Calories per serving', multiplier: 'Servings in each' }
       }
-      initialMultiplier={supplyWeightUnit ? '1' : ''}
       describeResult={(amounts) =>
         `${formatter.formatNumber(calculateKcal(amounts))} kcal in each ${singularUnit}`
       }

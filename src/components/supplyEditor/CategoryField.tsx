@@ -8,7 +8,8 @@ import { SUPPLY_CATEGORIES, type SupplyCategory } from '@/types/supplies';
 
 import { ChoiceChips } from '../form/ChoiceChips';
 import { CATEGORY_APPEARANCE } from '../supplies/categoryAppearance';
-import { fillFields, type SupplyForm } from './supplyForm';
+import type { SupplyForm } from './supplyForm';
+import type { AmountControls } from './useAmountControls';
 
 const CHOICES = SUPPLY_CATEGORIES.map((value) => ({
   value,
@@ -16,7 +17,12 @@ const CHOICES = SUPPLY_CATEGORIES.map((value) => ({
   icon: CATEGORY_APPEARANCE[value].icon,
 }));
 
-export function CategoryField({ form }: { form: SupplyForm }): ReactElement {
+interface CategoryFieldProps {
+  form: SupplyForm;
+  amountControls: AmountControls;
+}
+
+export function CategoryField({ form, amountControls }: CategoryFieldProps): ReactElement {
   const { unitSystem } = useFormatter();
   const category = useWatch({ control: form.control, name: 'category' });
 
@@ -24,13 +30,10 @@ export function CategoryField({ form }: { form: SupplyForm }): ReactElement {
     const { unit, quantity } = form.getValues();
     // Once there is a quantity, another unit would change what it means.
     const shouldFollowCategory = quantity === '' && unit === getDefaultUnit(category, unitSystem);
-    fillFields(form, {
+    amountControls.changeMeasure({
       category: newCategory,
       unit: shouldFollowCategory ? getDefaultUnit(newCategory, unitSystem) : unit,
     });
-    // The other factor moves into the collapsed fields, where it would count unseen.
-    if (newCategory === 'water' && category !== 'water') fillFields(form, { kcalPerUnit: '' });
-    if (newCategory === 'food' && category !== 'food') fillFields(form, { litersPerUnit: '' });
   }
 
   return (

@@ -24,6 +24,8 @@ interface ContributionLineProps {
   schema: ZodType<SupplyInput>;
   lineBatches: readonly SupplyItem[];
   editedId: number | undefined;
+  /** A pinned line limits its text size, to leave room for the fields. */
+  isPinned: boolean;
 }
 
 export function ContributionLine({
@@ -31,6 +33,7 @@ export function ContributionLine({
   schema,
   lineBatches,
   editedId,
+  isPinned,
 }: ContributionLineProps): ReactElement | null {
   const { foreground, background } = useDesignTokens().colors.tints.blue;
   const formatter = useFormatter();
@@ -53,7 +56,7 @@ export function ContributionLine({
       <Typography
         variant="bodyStrong"
         color={foreground}
-        maxFontSizeMultiplier={1.2}
+        {...(isPinned && { maxFontSizeMultiplier: 1.2 })}
         style={styles.text}
       >
         {contribution.text}

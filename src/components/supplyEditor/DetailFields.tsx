@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { getSizeLabel } from '@/domain/supplies/containerSize';
+import { getCaloriesLabel } from '@/domain/supplies/labelAmounts';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
@@ -28,7 +29,7 @@ export function DetailFields({ form, isInitiallyExpanded }: DetailFieldsProps): 
   const { colors } = useDesignTokens();
   const { unitSystem } = useFormatter();
   const locations = useStoreSelector(selectStorageLocations).slice(0, MAX_LOCATION_CHIP_COUNT);
-  const category = useWatch({ control, name: 'category' });
+  const [category, unit] = useWatch({ control, name: ['category', 'unit'] });
   const { errors } = useFormState({ control });
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
@@ -69,7 +70,7 @@ export function DetailFields({ form, isInitiallyExpanded }: DetailFieldsProps): 
             <FormTextField
               control={control}
               name="kcalPerUnit"
-              label="Calories each"
+              label={getCaloriesLabel(unit)}
               hint="For drinks such as juice"
               keyboardType="decimal-pad"
             />

@@ -33,7 +33,7 @@ export function MultipackSheet({ onApply, onClose }: MultipackSheetProps): React
     <LabelSheet
       labels={{ rate: `Each bottle (${sizeUnit})`, multiplier: 'Bottles in the pack' }}
       describeResult={({ rate, multiplier }) =>
-        `${formatter.formatQuantity(calculateMultipackLiters(createMultipack(multiplier, rate, sizeUnit)), 'L')} in the pack`
+        `${formatter.formatVolume(calculateMultipackLiters(createMultipack(multiplier, rate, sizeUnit)))} in the pack`
       }
       onApply={({ rate, multiplier }) => onApply(createMultipack(multiplier, rate, sizeUnit))}
       onClose={onClose}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { DEFAULT_UNIT } from '@/content/units';
 import { listNameSuggestions, type NameSuggestion } from '@/domain/supplies/nameSuggestions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
@@ -13,18 +14,25 @@ import { CardList } from '../ui/CardList';
 import { IconCircle } from '../ui/IconCircle';
 import { ListRow } from '../ui/ListRow';
 import { fillFields, type SupplyForm } from './supplyForm';
+import type { AmountControls } from './useAmountControls';
 
 const PRODUCT_FIELD_NAMES = ['category', 'unit', 'litersPerUnit', 'kcalPerUnit'] as const;
 
 interface NameFieldProps {
   form: SupplyForm;
+  amountControls: AmountControls;
   shouldSuggest: boolean;
   /** True when the editor opened without a name. */
   isInitiallyBlank: boolean;
 }
 
 /** The name, with suggestions that fill in the other fields. */
-export function NameField({ form, shouldSuggest, isInitiallyBlank }: NameFieldProps): ReactElement {
+export function NameField({
+  form,
+  amountControls,
+  shouldSuggest,
+  isInitiallyBlank,
+}: NameFieldProps): ReactElement {
   const formatter = useFormatter();
   const supplies = useStoreSelector(selectSupplyItems);
   const [query, setQuery] = useState('');
@@ -41,11 +49,13 @@ export function NameField({ form, shouldSuggest, isInitiallyBlank }: NameFieldPr
   }
 
   function applySuggestion({ fields }: NameSuggestion): void {
-    fillProductFields(fields);
-    fillFields(form, {
-      name: fields.name,
-      quantity: form.getValues('quantity') || formatter.formatInput(fields.quantity),
+    // A quantity in another chosen unit would change its meaning: 500 g would become 500 kg.
+    const { unit } = form.getValues();
+    amountControls.suggestQuantity(formatter.formatInput(fields.quantity), {
+      canKeepEntered: unit === fields.unit || unit === DEFAULT_UNIT,
     });
+    fillProductFields(fields);
+    fillFields(form, { name: fields.name });
     focusQuantity();
   }
 
@@ -67,7 +77,7 @@ export function NameField({ form, shouldSuggest, isInitiallyBlank }: NameFieldPr
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Bottled water, rice, batteries…"
+        placeholder="Water, rice, batteries…"
         autoFocus={isInitiallyBlank}
         returnKeyType="next"
         submitBehavior="submit"

@@ -20,15 +20,23 @@ import { ContributionLine } from './ContributionLine';
 import { DetailFields } from './DetailFields';
 import { ExpiryField } from './ExpiryField';
 import { NameField } from './NameField';
+import { UnitChangeNotice } from './UnitChangeNotice';
+import { useAmountControls } from './useAmountControls';
 
 interface SupplyEditorProps {
   subject: BatchDraft;
   /** Called with null to close, or with a new batch of the same line for "Add a batch". */
   onChangeSubject: (subject: BatchDraft | null) => void;
+  /** Called after a save or a deletion has been committed. */
+  onCommit?: () => void;
 }
 
 /** Give it `subject.id` as its key, so that another subject starts a new form. */
-export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): ReactElement {
+export function SupplyEditor({
+  subject,
+  onChangeSubject,
+  onCommit,
+}: SupplyEditorProps): ReactElement {
   const { id } = subject;
   const isNew = id === undefined;
   const formatter = useFormatter();
@@ -47,15 +55,25 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
     ...toSupplyFormValues(subject, formatter),
     ...(isQuantityBlank && { quantity: '' }),
   });
+  const amountControls = useAmountControls(form, !isNew);
   const { isDirty } = form.formState;
   const addBatch = useDiscardGuard(isDirty, () => onChangeSubject(createBatchFields(subject, 0)));
 
-  const { saveSupply, deleteBatch } = useSupplyEditorActions(subject, () => onChangeSubject(null));
+  const { saveSupply, deleteBatch } = useSupplyEditorActions(subject, () => {
+    onChangeSubject(null);
+    onCommit?.();
+  });
 
   // With large text, a pinned line would cover the field that is being typed in.
   const isNarrow = useIsNarrowLayout();
   const contributionLine = (
-    <ContributionLine form={form} schema={schema} lineBatches={lineBatches} editedId={id} />
+    <ContributionLine
+      form={form}
+      schema={schema}
+      lineBatches={lineBatches}
+      editedId={id}
+      isPinned={!isNarrow}
+    />
   );
   const hasOtherBatches = lineBatches.length > 1;
   return (
@@ -78,9 +96,19 @@ export function SupplyEditor({ subject, onChangeSubject }: SupplyEditorProps): R
             }
       }
     >
-      <NameField form={form} shouldSuggest={isNew} isInitiallyBlank={subject.name === ''} />
-      <CategoryField form={form} />
-      <AmountFields form={form} shouldFocus={isQuantityBlank && subject.name !== ''} />
+      <NameField
+        form={form}
+        amountControls={amountControls}
+        shouldSuggest={isNew}
+        isInitiallyBlank={subject.name === ''}
+      />
+      <CategoryField form={form} amountControls={amountControls} />
+      <AmountFields
+        form={form}
+        amountControls={amountControls}
+        shouldFocus={isQuantityBlank && subject.name !== ''}
+      />
+      {hasOtherBatches && <UnitChangeNotice form={form} storedUnit={subject.unit} />}
       {isNarrow && contributionLine}
       <ExpiryField form={form} />
       <DetailFields

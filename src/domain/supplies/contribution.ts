@@ -57,15 +57,15 @@ export function describeContribution(
     toDays(sumStock(lineBatches, today)) +
     toDays(sumStock([input, ...otherBatches], today));
   const ownDays = toDays(sumStock([input], today));
-  const ownDaysText =
-    floorTo(ownDays, 1) > 0
-      ? formatter.formatDays(ownDays)
-      : `under ${formatter.formatTenths(0.1)} day`;
-  const share = `${ownDaysText} of ${input.category}`;
+  const isUnderTenth = floorTo(ownDays, 1) === 0;
+  const ownFigure = isUnderTenth
+    ? `under ${formatter.formatTenths(0.1)}`
+    : formatter.formatTenths(ownDays);
+  const change = `${formatter.formatTenths(daysBefore)}\u00A0→\u00A0${formatter.formatTenths(daysAfter)}`;
 
   const text =
     editedId === undefined
-      ? `Adds ${share}: ${formatter.formatTenths(daysBefore)}\u00A0→\u00A0${formatter.formatTenths(daysAfter)}`
-      : `Covers ${share}, of ${formatter.formatTenths(daysAfter)} in all`;
+      ? `Adds ${ownFigure} ${isUnderTenth ? 'day' : 'days'} of ${input.category}: ${change}`
+      : `Covers ${ownFigure} of ${formatter.formatDays(daysAfter)} of ${input.category}`;
   return { text, isCounted: true };
 }

@@ -9,6 +9,8 @@ export interface Multipack {
 
 /** Units in which one unit is the whole multipack. */
 const PACK_UNITS = ['packs', 'cases', 'boxes'];
+/** Units in which one unit is one container of the multipack. */
+const CONTAINER_UNITS = ['bottles', 'cans', 'cartons', 'containers', 'jugs', 'pouches'];
 
 export function createMultipack(
   bottleCount: number,
@@ -22,7 +24,7 @@ export function calculateMultipackLiters({ bottleCount, litersPerBottle }: Multi
   return roundTo(bottleCount * litersPerBottle, 4);
 }
 
-/** The amount of one multipack: in `currentUnit` when that counts packs, and in bottles otherwise. */
+/** The amount of one multipack: in `currentUnit` if that counts packs or containers, else in bottles. */
 export function measureMultipack(
   multipack: Multipack,
   currentUnit: string,
@@ -31,7 +33,7 @@ export function measureMultipack(
     ? { quantity: 1, unit: currentUnit, litersPerUnit: calculateMultipackLiters(multipack) }
     : {
         quantity: multipack.bottleCount,
-        unit: 'bottles',
+        unit: CONTAINER_UNITS.includes(currentUnit) ? currentUnit : 'bottles',
         litersPerUnit: roundTo(multipack.litersPerBottle, 4),
       };
 }

@@ -41,7 +41,7 @@ export function StarterPackStepScreen({
     <StepFrame
       stepNumber={3}
       title="Your starter pack"
-      description="A good start, sized for your household. Each target begins at zero, and you can change any of them."
+      description="Targets to work toward, sized for your household. You can change them later."
       onBack={onBack}
       footer={
         <>

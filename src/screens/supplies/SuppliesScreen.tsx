@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { EmptyPanel } from '@/components/common/EmptyPanel';
 import { TabScreen } from '@/components/layout/TabScreen';
@@ -9,6 +9,7 @@ import { SupplyEditor } from '@/components/supplyEditor/SupplyEditor';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { createBlankFields } from '@/domain/supplies/editedFields';
+import type { LineCriteria } from '@/domain/supplies/lineSearch';
 import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { useDesignTokens } from '@/hooks/useDesignTokens';
 import { useStoreSelector } from '@/hooks/useStore';
@@ -18,6 +19,8 @@ import type { RouteParamList } from '@/types/navigation';
 
 type ScreenProps = BottomTabScreenProps<RouteParamList, 'Supplies'>;
 
+const EMPTY_SEARCH = { query: '', storageLocation: null };
+
 export function SuppliesScreen(): ReactElement {
   const navigation = useNavigation<ScreenProps['navigation']>();
   const { params } = useRoute<ScreenProps['route']>();
@@ -25,6 +28,18 @@ export function SuppliesScreen(): ReactElement {
   const unitSystem = useStoreSelector(selectUnitSystem);
   const isEmpty = useStoreSelector((state) => selectSupplyItems(state).length === 0);
   const [editorSubject, setEditorSubject] = useState<BatchDraft | null>(null);
+
+  const [search, setSearch] = useState<Omit<LineCriteria, 'filter'>>(EMPTY_SEARCH);
+  // The filter is a route parameter, because other screens link to a filtered list.
+  const filter = params?.filter ?? 'all';
+  const criteria = useMemo(() => ({ ...search, filter }), [search, filter]);
+
+  function changeCriteria({ filter: newFilter, ...searchChange }: Partial<LineCriteria>): void {
+    setSearch((current) => ({ ...current, ...searchChange }));
+    if (newFilter) navigation.setParams({ filter: newFilter });
+  }
+
+  const showAllSupplies = (): void => changeCriteria({ ...EMPTY_SEARCH, filter: 'all' });
 
   // Food is the default because a miscategorized item then adds nothing to the runway.
   const addSupply = (): void => setEditorSubject(createBlankFields('food', unitSystem));
@@ -72,8 +87,9 @@ export function SuppliesScreen(): ReactElement {
         </EmptyPanel>
       ) : (
         <SupplyList
-          filter={params?.filter ?? 'all'}
-          onChangeFilter={(filter) => navigation.setParams({ filter })}
+          criteria={criteria}
+          onChangeCriteria={changeCriteria}
+          onShowAll={showAllSupplies}
           onOpenEditor={setEditorSubject}
         />
       )}
@@ -82,6 +98,8 @@ export function SuppliesScreen(): ReactElement {
           key={editorSubject.id}
           subject={editorSubject}
           onChangeSubject={setEditorSubject}
+          // The criteria could hide a newly added supply.
+          onCommit={editorSubject.name === '' ? showAllSupplies : undefined}
         />
       )}
     </TabScreen>

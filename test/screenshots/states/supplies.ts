@@ -59,6 +59,12 @@ export const states: ScreenState[] = [
     await clickButtons(page, /^Bottled water/);
     await clickButtons(page, 'Unit:');
   }),
+  defineState('supply-editor-unit-change', 'family', async (page) => {
+    await clickButtons(page, /^Baked beans/);
+    await clickButtons(page, /^4 cans/);
+    await clickButtons(page, 'Unit:');
+    await page.getByRole('radio', { name: 'kg' }).click();
+  }),
   defineState('supply-editor-multipack', 'family', async (page) => {
     await clickButtons(page, /^Bottled water/);
     await clickButtons(page, 'Read it off the label');
@@ -71,6 +77,28 @@ export const states: ScreenState[] = [
     await fill(page, 'Calories per 100 g', '94');
     await fill(page, 'Weight', '415');
   }),
+  defineState('supply-editor-calories-per-kg', 'family', async (page) => {
+    await clickButtons(page, /^White rice/);
+    await clickButtons(page, 'Unit:');
+    await page.getByRole('radio', { name: 'kg' }).click();
+    await clickButtons(page, 'Read it off the label');
+    await fill(page, 'Calories', '365');
+  }),
+  defineState('supply-editor-us-units', 'family', async (page) => {
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await clickButtons(page, 'Settings');
+    await clickButtons(page, 'Units');
+    await page.getByRole('radio', { name: 'US units' }).click();
+    await clickButtons(page, /^Back$/);
+    await page.getByRole('tab', { name: 'Supplies' }).click();
+    await clickButtons(page, /^Bottled water/);
+  }),
+  {
+    ...defineState('supply-editor-german', 'family', (page) =>
+      clickButtons(page, /^Bottled water/),
+    ),
+    locale: 'de-DE',
+  },
   defineState('supply-editor-delete', 'family', async (page) => {
     await clickButtons(page, /^Bottled water/);
     await clickButtons(page, 'Delete supply');
