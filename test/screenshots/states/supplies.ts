@@ -89,6 +89,8 @@ export const states: ScreenState[] = [
     await clickButtons(page, 'Settings');
     await clickButtons(page, 'Units');
     await page.getByRole('radio', { name: 'US units' }).click();
+    await page.getByText('Saved').waitFor();
+    await page.getByText('Saved').waitFor({ state: 'hidden' });
     await clickButtons(page, /^Back$/);
     await page.getByRole('tab', { name: 'Supplies' }).click();
     await clickButtons(page, /^Bottled water/);
