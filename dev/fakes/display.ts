@@ -60,7 +60,7 @@ export function createFakeSystemUi(): FakeSystemUi {
 }
 
 export interface FakeHaptics extends HapticsService {
-  played: ('selection' | 'success')[];
+  played: 'selection'[];
 }
 
 export function createFakeHaptics(): FakeHaptics {
@@ -68,9 +68,6 @@ export function createFakeHaptics(): FakeHaptics {
     played: [],
     playSelection() {
       haptics.played.push('selection');
-    },
-    playSuccess() {
-      haptics.played.push('success');
     },
   };
   return haptics;

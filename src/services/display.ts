@@ -17,10 +17,9 @@ export interface SystemUiService {
   hideSplashScreen(): void;
 }
 
-/** Feedback is optional, so these calls never throw. */
+/** Feedback is optional, so this call never throws. */
 export interface HapticsService {
   playSelection(): void;
-  playSuccess(): void;
 }
 
 export interface DateTimePickerProps {

@@ -134,3 +134,11 @@ it('is not shown again after a relaunch', async () => {
 
   expect(screen.getByText('Your household could last')).toBeOnTheScreen();
 });
+
+it('gives haptic feedback when the checkbox is toggled', async () => {
+  const services = await renderApp({ household: null });
+
+  await press('I understand', 'checkbox');
+
+  expect(services.haptics.played).toEqual(['selection']);
+});

@@ -31,6 +31,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onBlur' 
   isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
+  /** Marks the field as invalid but leaves showing the message to the parent. */
+  isErrorMessageHidden?: boolean;
   /** A unit shown at the end of the field. */
   suffix?: string;
   /** A control shown at the end of the field. */
@@ -46,6 +48,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   errorMessage,
+  isErrorMessageHidden = false,
   suffix,
   accessory,
   onFocus,
@@ -117,7 +120,7 @@ export function TextField({
         ) : null}
         {accessory}
       </View>
-      <FieldError message={errorMessage} />
+      {!isErrorMessageHidden && <FieldError message={errorMessage} />}
       {hint && !errorMessage ? <Typography variant="caption">{hint}</Typography> : null}
     </View>
   );

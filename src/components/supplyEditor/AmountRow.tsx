@@ -11,8 +11,8 @@ import { spacing } from '@/theme';
 
 import { FieldError } from '../form/FieldError';
 import { FieldRow } from '../form/FieldRow';
+import { FormTextField } from '../form/FormTextField';
 import { SelectField } from '../form/SelectField';
-import { AmountInput } from './AmountInput';
 import type { SupplyForm } from './supplyForm';
 
 interface AmountRowProps {
@@ -46,20 +46,24 @@ export function AmountRow({
   return (
     <View style={styles.container}>
       <FieldRow>
-        <AmountInput
+        <FormTextField
           control={control}
           name="quantity"
           label="Quantity"
-          shouldShowMessage={isStacked}
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          isErrorMessageHidden={!isStacked}
           autoFocus={shouldFocus}
           onChangeText={onChangeQuantity}
         />
         <SelectField label="Unit" value={unit} onPress={onPressUnit} />
         {factorField && (
-          <AmountInput
+          <FormTextField
             key={factorField.name}
             control={control}
-            shouldShowMessage={isStacked}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            isErrorMessageHidden={!isStacked}
             {...factorField}
           />
         )}

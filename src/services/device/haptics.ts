@@ -6,7 +6,4 @@ export const haptics: HapticsService = {
   playSelection() {
     Haptics.selectionAsync().catch(() => undefined);
   },
-  playSuccess() {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined);
-  },
 };
