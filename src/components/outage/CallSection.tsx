@@ -43,6 +43,7 @@ export function CallSection(): ReactElement {
             <ListRow
               title={number.label}
               subtitle={number.phone}
+              isActionWide
               action={<CallButton name={number.label} phone={number.phone} />}
             />
             <Divider />
