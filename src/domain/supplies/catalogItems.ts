@@ -43,7 +43,8 @@ export function createCatalogFields(
 const SEARCH_INDEX = CATALOG.map((entry) => ({
   entry,
   name: normalizeForSearch(entry.name),
-  text: normalizeForSearch(` ${entry.name} ${entry.aliases.join(' ')}`),
+  // The leading space makes the first word match as a word start too.
+  text: ` ${normalizeForSearch([entry.name, ...entry.aliases].join(' '))}`,
 }));
 
 /**
