@@ -4,11 +4,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { CalendarDate } from '@/types/primitives';
+import type { CalendarDate, Timestamp } from '@/types/primitives';
 
 /** The date of `instant` in the phone's time zone. */
-export function toCalendarDate(instant: Date): CalendarDate {
-  return formatISO(instant, { representation: 'date' });
+export function toCalendarDate(instant: Date | Timestamp): CalendarDate {
+  return formatISO(new Date(instant), { representation: 'date' });
 }
 
 /** Local midnight of `date`. `new Date(date)` would parse it as UTC. */

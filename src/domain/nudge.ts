@@ -78,7 +78,7 @@ const findBackupNudge: NudgeRule = ({ records: { preferences }, today }) => {
   if (preferences.lastBackupAt === null) {
     return { message: 'Save a backup, so that your lists can move to a new phone.', destination };
   }
-  const ageDays = countDaysBetween(toCalendarDate(new Date(preferences.lastBackupAt)), today);
+  const ageDays = countDaysBetween(toCalendarDate(preferences.lastBackupAt), today);
   if (ageDays <= BACKUP_INTERVAL_DAYS) return null;
   return {
     message: `Your last backup is ${ageDays} days old. A new one takes a moment.`,

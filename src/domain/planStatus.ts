@@ -12,7 +12,7 @@ export function describePlanAge(
 ): string {
   if (!plan?.body.trim()) return 'Not written yet';
 
-  const updatedOn = toCalendarDate(new Date(plan.updatedAt));
+  const updatedOn = toCalendarDate(plan.updatedAt);
   if (updatedOn === today) return 'Updated today';
   const isSameYear = updatedOn.slice(0, 4) === today.slice(0, 4);
   return `Updated ${isSameYear ? formatMonthDay(updatedOn) : formatDate(updatedOn)}`;

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { showErrorToast } from '@/services/toasts';
 
-import { useAppStatusListener } from './useAppStatusListener';
+import { useAppStatus } from './useAppStatus';
 import { useServices } from './useServices';
 
 const SET_FAILED_MESSAGE = 'The brightness did not change. You can set it on your phone.';
@@ -11,10 +11,9 @@ const RESTORE_FAILED_MESSAGE = 'The brightness did not go back. You can set it o
 
 /** Holds the screen at `level`, from 0 to 1, while this screen has focus and the app is active. */
 export function useBrightnessOverride(level: number): void {
-  const { appState, brightness } = useServices();
+  const { brightness } = useServices();
   const isFocused = useIsFocused();
-  const [appStatus, setAppStatus] = useState(() => appState.getStatus());
-  useAppStatusListener(setAppStatus);
+  const appStatus = useAppStatus();
 
   // iOS keeps an override after the app has left the foreground, so 'inactive' restores too.
   const shouldOverride = isFocused && appStatus === 'active';

@@ -1,5 +1,5 @@
 import { resolveEditedFields } from '@/domain/supplies/editedFields';
-import { findLine, getLineKey } from '@/domain/supplies/lines';
+import { findJoinedLine } from '@/domain/supplies/lines';
 import type { BatchDraft } from '@/domain/supplies/supplyChanges';
 import { selectSupplyItems } from '@/redux/selectors/supplySelectors';
 import { addSupplies, deleteSupplies, editSupply } from '@/redux/thunks/supplyThunks';
@@ -25,8 +25,7 @@ export function useSupplyEditorActions(
 
   /** An edit that joins another line also changes that line, so it asks first. */
   async function confirmLineMerge(input: SupplyInput): Promise<boolean> {
-    const joinedLine =
-      getLineKey(input) === getLineKey(subject) ? undefined : findLine(supplies, input);
+    const joinedLine = findJoinedLine(supplies, subject, input);
     if (!joinedLine) return true;
     return requestConfirmation({
       title: `Combine with “${joinedLine.head.name}”?`,

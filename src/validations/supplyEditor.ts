@@ -13,11 +13,14 @@ export function createSupplyEditorSchema(
   { languageTag, unitSystem }: Formatter,
   supplies: readonly SupplyInput[],
 ): ZodType<SupplyInput, SupplyFormValues> {
+  // The schema runs on every keystroke, so the items are scanned once, here.
+  const sizedItems = [...supplies, ...CATALOG].filter((item) => item.litersPerUnit !== null);
+
   return createSupplyFormSchema(languageTag).transform((input) => {
     const size = input.litersPerUnit;
     if (size === null || getLitersFromUnit(input) !== null) return input;
 
-    const knownLiters = [...supplies, ...CATALOG]
+    const knownLiters = sizedItems
       .filter((item) => item.unit === input.unit)
       .map((item) => item.litersPerUnit ?? 0);
     return { ...input, litersPerUnit: convertSizeToLiters(size, unitSystem, knownLiters) };

@@ -32,7 +32,7 @@ export function ExportBackupCard(): ReactElement {
         <ListRow
           title={
             lastBackupAt
-              ? `Last backup ${formatDate(toCalendarDate(new Date(lastBackupAt)))}`
+              ? `Last backup ${formatDate(toCalendarDate(lastBackupAt))}`
               : 'No backup yet'
           }
           subtitle="One file with everything except your vault. Keep a copy off this phone."

@@ -20,7 +20,7 @@ interface NoteRowProps {
 export function NoteRow({ session, note }: NoteRowProps): ReactElement {
   const { colors } = useDesignTokens();
   const requestConfirmation = useConfirm();
-  const editedOn = useFormatter().formatDate(toCalendarDate(new Date(note.updatedAt)));
+  const editedOn = useFormatter().formatDate(toCalendarDate(note.updatedAt));
 
   async function deleteDamagedNote(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -53,6 +53,15 @@ export function findLine(
   return groupIntoLines(candidates).get(getLineKey(identity));
 }
 
+/** The other line that `original` would join if it were saved as `edited`. */
+export function findJoinedLine(
+  supplies: readonly SupplyItem[],
+  original: LineIdentity,
+  edited: LineIdentity,
+): SupplyLine | undefined {
+  return getLineKey(edited) === getLineKey(original) ? undefined : findLine(supplies, edited);
+}
+
 export function sumUnexpiredQuantity({ batches }: SupplyLine, today: CalendarDate): number {
   let quantity = 0;
   for (const batch of batches) if (!isExpired(batch, today)) quantity += batch.quantity;

@@ -4,7 +4,14 @@ import type { SupplyFields, SupplyItem } from '@/types/supplies';
 
 import { MAX_NUMBER } from '../limits';
 import { roundTo } from '../rounding';
-import { findLine, getLineKey, groupIntoLines, pickLineFields, type LineFields } from './lines';
+import {
+  findJoinedLine,
+  findLine,
+  getLineKey,
+  groupIntoLines,
+  pickLineFields,
+  type LineFields,
+} from './lines';
 import { calculateStoredTarget, isTargetFromDailyUse } from './targets';
 
 /** A batch to write: inserted when `id` is absent, updated otherwise. */
@@ -137,8 +144,7 @@ export function planEdit(
   original: SupplyItem,
   edited: SupplyFields,
 ): SupplyChanges {
-  const joinedLine =
-    getLineKey(edited) === getLineKey(original) ? undefined : findLine(supplies, edited);
+  const joinedLine = findJoinedLine(supplies, original, edited);
   const mergedFields = joinedLine
     ? mergeLineFields(joinedLine.head, edited)
     : pickLineFields(edited);
@@ -156,8 +162,8 @@ export function planEdit(
 }
 
 /**
- * Deletes the batches for which `isCleared` is true. A line that would lose its last batch keeps one at quantity 0
- * when it has a target or a daily use.
+ * Deletes the batches for which `isCleared` is true. A line that would lose its last batch
+ * keeps one at quantity 0 when it has a target or a daily use.
  */
 export function planClearing(
   supplies: readonly SupplyItem[],

@@ -6,7 +6,7 @@ import type { BagItem, GoBag } from '@/types/bags';
 
 import type { StoreState } from '../store';
 
-const selectAllBagItems = (state: StoreState): BagItem[] => state.records.bagItems;
+export const selectAllBagItems = (state: StoreState): BagItem[] => state.records.bagItems;
 
 const selectBagItemsById = createSelector(
   [selectAllBagItems],

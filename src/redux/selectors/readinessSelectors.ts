@@ -10,6 +10,7 @@ import {
 import type { Snapshot } from '@/types/snapshot';
 
 import type { StoreState } from '../store';
+import { selectAllBagItems } from './bagSelectors';
 import { selectPowerHours } from './powerSelectors';
 import { selectRunway } from './supplySelectors';
 
@@ -18,7 +19,7 @@ const selectRecords = (state: StoreState): Snapshot => state.records;
 export const selectInfoStatus = createSelector([selectRecords], getInfoStatus);
 
 export const selectReadinessInputs = createSelector(
-  [selectRunway, (state: StoreState) => state.records.bagItems, selectPowerHours, selectInfoStatus],
+  [selectRunway, selectAllBagItems, selectPowerHours, selectInfoStatus],
   ({ overallDays }, bagItems, powerHours, infoStatus): ReadinessInputs => ({
     overallDays,
     packedShare: calculatePackedShare(bagItems),

@@ -15,6 +15,7 @@ import { toCalendarDate } from '@/domain/calendar';
 import { describeHousehold } from '@/domain/householdText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStore';
+import { selectDigestSettings } from '@/redux/selectors/digestSelectors';
 import {
   selectHousehold,
   selectPreferences,
@@ -28,7 +29,7 @@ export function SettingsScreen(): ReactElement {
   const region = useStoreSelector(selectRegion);
   const { unitSystem, lastBackupAt, isWeeklyNudgeEnabled, isExpiryReminderEnabled } =
     useStoreSelector(selectPreferences);
-  const isDigestEnabled = useStoreSelector((state) => state.records.digestSettings.enabled);
+  const isDigestEnabled = useStoreSelector(selectDigestSettings).enabled;
   const [openSheet, setOpenSheet] = useState<'units' | 'disclaimer' | null>(null);
 
   return (
@@ -84,7 +85,7 @@ export function SettingsScreen(): ReactElement {
           title="Backup and restore"
           subtitle={
             lastBackupAt
-              ? `Last backup ${formatter.formatDate(toCalendarDate(new Date(lastBackupAt)))}`
+              ? `Last backup ${formatter.formatDate(toCalendarDate(lastBackupAt))}`
               : 'No backup yet'
           }
           leading={<IconCircle icon="backup" tint="green" />}

@@ -2,6 +2,8 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { KeyStorage } from '@/services/security';
 
+import { decodeBase64, encodeBase64 } from '../base64';
+
 const ITEM_NAME = 'vaultKey';
 
 // No requireAuthentication: it rejects PIN-only phones, and adding a fingerprint destroys the key.
@@ -13,9 +15,10 @@ export const keyStorage: KeyStorage = {
   async readKey() {
     const base64Key = await SecureStore.getItemAsync(ITEM_NAME, ITEM_OPTIONS);
     if (base64Key === null) return null;
-    return Uint8Array.from(atob(base64Key), (character) => character.charCodeAt(0));
+    const key = decodeBase64(base64Key);
+    if (!key) throw new Error(`The secure store item "${ITEM_NAME}" is not Base64`);
+    return key;
   },
-  writeKey: (key) =>
-    SecureStore.setItemAsync(ITEM_NAME, btoa(String.fromCharCode(...key)), ITEM_OPTIONS),
+  writeKey: (key) => SecureStore.setItemAsync(ITEM_NAME, encodeBase64(key), ITEM_OPTIONS),
   deleteKey: () => SecureStore.deleteItemAsync(ITEM_NAME, ITEM_OPTIONS),
 };

@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+
+import type { AppStatus } from '@/services/system';
+
+import { useServices } from './useServices';
+
+export function useAppStatus(): AppStatus {
+  const { appState } = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.getStatus);
+}
