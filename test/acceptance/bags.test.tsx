@@ -2,20 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { BAG_TEMPLATES } from '@/content/bagTemplates';
 
-import { openTab, press, renderApp, typeInto } from '../support/renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../support/renderApp';
 import { readStoredRecords } from '../support/testServices';
 
 const templateItems = BAG_TEMPLATES.find(({ template }) => template === 'bag72').items;
 
 async function create72HourBag() {
   await openTab('Go-bags');
-  await press('New bag');
-  await press(/^72-hour bag/);
+  await pressControl('New bag');
+  await pressControl(/^72-hour bag/);
 }
 
 async function packHalfOfItems() {
   for (const { name } of templateItems.slice(0, templateItems.length / 2)) {
-    await press(new RegExp(`^${name}`), 'checkbox');
+    await pressControl(new RegExp(`^${name}`), 'checkbox');
   }
 }
 
@@ -34,7 +34,7 @@ it('acceptance 5: packing half of a 72-hour bag raises the readiness score', asy
   await create72HourBag();
 
   await packHalfOfItems();
-  await press('Back');
+  await pressControl('Back');
   await openTab('Home');
 
   expect(screen.getByRole('button', { name: 'Readiness 15 out of 100' })).toBeOnTheScreen();
@@ -44,14 +44,14 @@ it('acceptance 6: editing a bag leaves its template unchanged', async () => {
   const expectedItems = templateItems.map((item) => ({ ...item, packed: false }));
   const services = await renderApp();
   await create72HourBag();
-  await press('Whistle', 'checkbox');
-  await press('Options for Can opener');
-  await press('Delete');
-  await press('Options for Flashlight');
-  await press('Edit');
-  await typeInto('Name', 'Headlamp');
-  await press('Save');
-  await press('Back');
+  await pressControl('Whistle', 'checkbox');
+  await pressControl('Options for Can opener');
+  await pressControl('Delete');
+  await pressControl('Options for Flashlight');
+  await pressControl('Edit');
+  await typeText('Name', 'Headlamp');
+  await pressControl('Save');
+  await pressControl('Back');
 
   await create72HourBag();
 

@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAMILY_RECORDS } from '../support/backupSupport';
-import { openTab, press, pressStepButton, relaunchApp } from '../support/renderApp';
+import { openTab, pressControl, pressStepButton, relaunchApp } from '../support/renderApp';
 import { openVault, pressAndWait, renderWithCrypto } from '../support/renderWithCrypto';
 import { SAFE_NOTE } from '../support/vaultSupport';
 
 async function deleteFamilyData() {
   const services = await renderWithCrypto(FAMILY_RECORDS, [SAFE_NOTE]);
-  await press('Settings');
-  await press(/Delete all data/);
-  await press('Delete everything');
+  await pressControl('Settings');
+  await pressControl(/Delete all data/);
+  await pressControl('Delete everything');
   return services;
 }
 
 async function completeOnboarding() {
-  await press('Get started');
-  await press('I understand');
+  await pressControl('Get started');
+  await pressControl('I understand');
   await pressStepButton('Next');
   await pressStepButton('Next');
   await pressStepButton('Skip for now');
@@ -23,7 +23,7 @@ async function completeOnboarding() {
 
 async function openInfoTab(name) {
   await openTab('Info');
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 async function unlockVault() {

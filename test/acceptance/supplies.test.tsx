@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFoodItem } from '../support/builders';
-import { openTab, press, pressStepButton, renderApp, typeInto } from '../support/renderApp';
+import { openTab, pressControl, pressStepButton, renderApp, typeText } from '../support/renderApp';
 import { buildPreferences } from '../support/testServices';
 
 it.each(['Use this pack', 'Skip for now'])(
@@ -9,11 +9,11 @@ it.each(['Use this pack', 'Skip for now'])(
   async (packChoice) => {
     await renderApp({ household: null });
 
-    await press('I understand', 'checkbox');
-    await press('Get started');
-    await press('More adults');
-    await press('More children');
-    await press('Add dog');
+    await pressControl('I understand', 'checkbox');
+    await pressControl('Get started');
+    await pressControl('More adults');
+    await pressControl('More children');
+    await pressControl('Add dog');
     await pressStepButton('Next');
     await pressStepButton('Next');
     await pressStepButton(packChoice);
@@ -26,9 +26,9 @@ it.each(['Use this pack', 'Skip for now'])(
 it('acceptance 2: 44 × 1 L gives 4.0 water days, in 3 steps with metric units', async () => {
   await renderApp();
 
-  await press('Add water');
-  await typeInto('Quantity', '44');
-  await press('Save');
+  await pressControl('Add water');
+  await typeText('Quantity', '44');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Water: 4.0 days')).toBeOnTheScreen();
 });
@@ -36,11 +36,11 @@ it('acceptance 2: 44 × 1 L gives 4.0 water days, in 3 steps with metric units',
 it('acceptance 2: 44 × 1 L gives 4.0 water days with US units', async () => {
   await renderApp({ preferences: buildPreferences({ unitSystem: 'us' }) });
 
-  await press('Add water');
-  await typeInto('Quantity', '44');
-  await press('Unit: gal');
-  await press('L', 'radio');
-  await press('Save');
+  await pressControl('Add water');
+  await typeText('Quantity', '44');
+  await pressControl('Unit: gal');
+  await pressControl('L', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Water: 4.0 days')).toBeOnTheScreen();
 });
@@ -48,12 +48,12 @@ it('acceptance 2: 44 × 1 L gives 4.0 water days with US units', async () => {
 it('acceptance 3: expired food leaves food days unchanged and has an Expired badge', async () => {
   await renderApp({ supplyItems: [buildFoodItem({ quantity: 27 })] });
 
-  await press('Add food');
-  await typeInto('Name', 'Old stew');
-  await typeInto('Quantity', '10');
-  await typeInto('Calories each', '900');
-  await typeInto('Expiry date (optional)', '2026-12-31');
-  await press('Save');
+  await pressControl('Add food');
+  await typeText('Name', 'Old stew');
+  await typeText('Quantity', '10');
+  await typeText('Calories each', '900');
+  await typeText('Expiry date (optional)', '2026-12-31');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Food: 2.0 days')).toBeOnTheScreen();
   await openTab('Supplies');

@@ -8,21 +8,21 @@ import {
   PASSPHRASE,
   setPickedBackup,
 } from '../support/backupSupport';
-import { press, pressSystemBack, typeInto } from '../support/renderApp';
+import { pressControl, pressSystemBack, typeText } from '../support/renderApp';
 import { pressAndWait, renderWithCrypto } from '../support/renderWithCrypto';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 async function openBackupScreen() {
   const services = await renderWithCrypto();
-  await press('Settings');
-  await press(/Backup and restore/);
+  await pressControl('Settings');
+  await pressControl(/Backup and restore/);
   return services;
 }
 
 async function pickBackup(content) {
   const services = await openBackupScreen();
   setPickedBackup(services, content);
-  await press('Restore a backup');
+  await pressControl('Restore a backup');
   return services;
 }
 
@@ -36,7 +36,7 @@ describe('export', () => {
   it('shows the date after a save', async () => {
     await openBackupScreen();
 
-    await press('Save a backup');
+    await pressControl('Save a backup');
 
     expect(screen.getByText('Last backup January 11, 2027')).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('export', () => {
     const services = await openBackupScreen();
     services.files.nextSaveResult = 'cancelled';
 
-    await press('Save a backup');
+    await pressControl('Save a backup');
 
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
@@ -57,8 +57,8 @@ describe('export', () => {
     const services = await openBackupScreen();
     services.files.nextSaveResult = 'shared';
 
-    await press('Save a backup');
-    await press(answer);
+    await pressControl('Save a backup');
+    await pressControl(answer);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('export', () => {
     const services = await openBackupScreen();
     jest.spyOn(services.files, 'saveFile').mockRejectedValue(new Error('Rejected'));
 
-    await press('Save a backup');
+    await pressControl('Save a backup');
 
     expect(screen.getByText(/backup could not be saved/)).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('export', () => {
   it('says that the file is saved when only its date cannot be stored', async () => {
     failWrites(await openBackupScreen());
 
-    await press('Save a backup');
+    await pressControl('Save a backup');
 
     expect(screen.getByText(/backup is saved, but its date/)).toBeOnTheScreen();
   });
@@ -84,14 +84,14 @@ describe('export', () => {
 describe('export with a passphrase', () => {
   async function openPassphraseSheet() {
     const services = await openBackupScreen();
-    await press(/Protect with a passphrase/, 'switch');
-    await press('Save a backup');
+    await pressControl(/Protect with a passphrase/, 'switch');
+    await pressControl('Save a backup');
     return services;
   }
 
   async function submitPassphrases(passphrase, confirmation) {
-    await typeInto('Passphrase', passphrase);
-    await typeInto('Passphrase again', confirmation);
+    await typeText('Passphrase', passphrase);
+    await typeText('Passphrase again', confirmation);
     await pressAndWait('Save protected backup');
   }
 
@@ -104,7 +104,7 @@ describe('export with a passphrase', () => {
   it('unmasks the passphrase on request', async () => {
     await openPassphraseSheet();
 
-    await press('Show passphrase');
+    await pressControl('Show passphrase');
 
     expect(screen.getByLabelText('Passphrase')).toHaveProp('secureTextEntry', false);
   });
@@ -139,7 +139,7 @@ describe('restore', () => {
   it('replaces the data after the confirmation', async () => {
     const services = await pickBackup(await createBackupText());
 
-    await press('Replace my data');
+    await pressControl('Replace my data');
 
     expect((await readStoredRecords(services)).contacts).toEqual(FAMILY_RECORDS.contacts);
   });
@@ -153,9 +153,9 @@ describe('restore', () => {
       const preferences = { ...EMPTY_SNAPSHOT.preferences, isExpiryReminderEnabled };
       const services = await renderWithCrypto({ household: null });
       setPickedBackup(services, await createBackupText({ preferences }));
-      await press('Restore a backup');
+      await pressControl('Restore a backup');
 
-      await press('Restore');
+      await pressControl('Restore');
 
       expect(services.notifications.requestCount).toBe(expectedCount);
     },
@@ -173,7 +173,7 @@ describe('restore', () => {
   it('opens no sheet when the picker is cancelled', async () => {
     await openBackupScreen();
 
-    await press('Restore a backup');
+    await pressControl('Restore a backup');
 
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
   });
@@ -188,7 +188,7 @@ describe('restore', () => {
     const services = await pickBackup('Name,Quantity');
     setPickedBackup(services, await createBackupText());
 
-    await press('Choose another file');
+    await pressControl('Choose another file');
 
     expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('restore', () => {
     const services = await openBackupScreen();
     jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('Rejected'));
 
-    await press('Restore a backup');
+    await pressControl('Restore a backup');
 
     expect(screen.getByText(/file could not be read/)).toBeOnTheScreen();
   });
@@ -205,7 +205,7 @@ describe('restore', () => {
   it('reports a failed write', async () => {
     failWrites(await pickBackup(await createBackupText()));
 
-    await press('Replace my data');
+    await pressControl('Replace my data');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   });
@@ -216,7 +216,7 @@ describe('restore', () => {
   ])('responds to %s passphrase', async (_name, passphrase, expectedText) => {
     await pickBackup(await createBackupText(FAMILY_RECORDS, PASSPHRASE));
 
-    await typeInto('Passphrase', passphrase);
+    await typeText('Passphrase', passphrase);
     await pressAndWait('Open backup');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -226,8 +226,8 @@ describe('restore', () => {
     const services = await renderWithCrypto({ household: null });
     setPickedBackup(services, await createBackupText());
 
-    await press('Restore a backup');
-    await press('Restore');
+    await pressControl('Restore a backup');
+    await pressControl('Restore');
 
     expect(screen.getByText('Your household could last')).toBeOnTheScreen();
   });

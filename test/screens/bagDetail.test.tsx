@@ -5,10 +5,10 @@ import { buildBagItem, buildGoBag } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -22,7 +22,7 @@ const items = [
 async function openBag(bagItems = items) {
   const services = await renderApp({ goBags: [bag], bagItems });
   await openTab('Go-bags');
-  await press(/Hall bag/);
+  await pressControl(/Hall bag/);
   return services;
 }
 
@@ -54,7 +54,7 @@ describe('packing', () => {
   it('stores a packed item', async () => {
     const services = await openBag();
 
-    await press('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
 
     expect((await readStoredRecords(services)).bagItems[0].packed).toBe(true);
   });
@@ -62,7 +62,7 @@ describe('packing', () => {
   it('checks the row before the write commits', async () => {
     const resumeDatabase = suspendDatabase(await openBag());
 
-    await press('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
 
     expect(getCheckbox('Map')).toBeChecked();
     await resumeDatabase();
@@ -74,7 +74,7 @@ describe('packing', () => {
     const listRowProps = () => screen.getAllByRole('checkbox').map((row) => row.props);
     const previousProps = listRowProps();
 
-    await press('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
 
     const renderedRows = listRowProps().map((props, index) => props !== previousProps[index]);
     expect(renderedRows).toEqual([true, false, false]);
@@ -83,8 +83,8 @@ describe('packing', () => {
   it('ends unchecked after two presses during one write', async () => {
     const resumeDatabase = suspendDatabase(await openBag());
 
-    await press('Map', 'checkbox');
-    await press('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
     await resumeDatabase();
     await advanceTimers();
 
@@ -94,7 +94,7 @@ describe('packing', () => {
   it('unchecks the row and says why when the write fails', async () => {
     failWrites(await openBag());
 
-    await press('Map', 'checkbox');
+    await pressControl('Map', 'checkbox');
 
     expect(getCheckbox('Map')).not.toBeChecked();
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
@@ -103,18 +103,18 @@ describe('packing', () => {
   it('unpacks all items', async () => {
     await openBag();
 
-    await press('Bag options');
-    await press(/Unpack all/);
+    await pressControl('Bag options');
+    await pressControl(/Unpack all/);
 
     expect(screen.getByText('0 of 3 packed')).toBeOnTheScreen();
   });
 
   it('repacks only the previously packed items on Undo', async () => {
     const services = await openBag();
-    await press('Bag options');
-    await press(/Unpack all/);
+    await pressControl('Bag options');
+    await pressControl(/Unpack all/);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect((await readStoredRecords(services)).bagItems).toEqual(items);
   });
@@ -130,30 +130,30 @@ describe('items', () => {
   it('adds an item at the end', async () => {
     await openBag();
 
-    await press('Add item');
-    await typeInto('Name', 'Gloves');
-    await press('Save');
+    await pressControl('Add item');
+    await typeText('Name', 'Gloves');
+    await pressControl('Save');
 
     expect(listItemNames()).toEqual(['Map', 'Radio', 'Rope', 'Gloves']);
   });
 
   it('edits the quantity of an item', async () => {
     await openBag();
-    await press('Options for Rope');
-    await press('Edit');
+    await pressControl('Options for Rope');
+    await pressControl('Edit');
 
-    await typeInto('Quantity', '2');
-    await press('Save');
+    await typeText('Quantity', '2');
+    await pressControl('Save');
 
     expect(getCheckbox(/Rope/)).toHaveTextContent('Rope× 2');
   });
 
   it('refuses a fractional quantity at the field', async () => {
     await openBag();
-    await press('Add item');
+    await pressControl('Add item');
 
-    await typeInto('Quantity', '1.5');
-    await press('Save');
+    await typeText('Quantity', '1.5');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
   });
@@ -161,18 +161,18 @@ describe('items', () => {
   it('deletes an item', async () => {
     await openBag();
 
-    await press('Options for Radio');
-    await press('Delete');
+    await pressControl('Options for Radio');
+    await pressControl('Delete');
 
     expect(listItemNames()).toEqual(['Map', 'Rope']);
   });
 
   it('restores a deleted item on Undo', async () => {
     const services = await openBag();
-    await press('Options for Radio');
-    await press('Delete');
+    await pressControl('Options for Radio');
+    await pressControl('Delete');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect((await readStoredRecords(services)).bagItems).toEqual(items);
   });
@@ -185,8 +185,8 @@ describe('ordering', () => {
   ])('applies "%s" from the menu', async (action, expectedNames) => {
     await openBag();
 
-    await press('Options for Radio');
-    await press(action);
+    await pressControl('Options for Radio');
+    await pressControl(action);
 
     expect(listItemNames()).toEqual(expectedNames);
   });
@@ -197,7 +197,7 @@ describe('ordering', () => {
   ])('omits "%s" at the end of the list', async (action, name) => {
     await openBag();
 
-    await press(`Options for ${name}`);
+    await pressControl(`Options for ${name}`);
 
     expect(screen.queryByRole('button', { name: action })).toBeNull();
   });
@@ -231,31 +231,31 @@ describe('ordering', () => {
 describe('bag', () => {
   it('renames the bag', async () => {
     await openBag();
-    await press('Bag options');
-    await press('Rename');
+    await pressControl('Bag options');
+    await pressControl('Rename');
 
-    await typeInto('Name', 'Porch bag');
-    await press('Save');
+    await typeText('Name', 'Porch bag');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: 'Porch bag' })).toBeOnTheScreen();
   });
 
   it('returns to the list after the bag is deleted', async () => {
     await openBag();
-    await press('Bag options');
+    await pressControl('Bag options');
 
-    await press('Delete bag');
-    await press('Delete');
+    await pressControl('Delete bag');
+    await pressControl('Delete');
 
     expect(screen.getByText('Ready to leave in minutes')).toBeOnTheScreen();
   });
 
   it('keeps the bag when the deletion is canceled', async () => {
     const services = await openBag();
-    await press('Bag options');
+    await pressControl('Bag options');
 
-    await press('Delete bag');
-    await press('Cancel');
+    await pressControl('Delete bag');
+    await pressControl('Cancel');
 
     expect((await readStoredRecords(services)).goBags).toEqual([bag]);
   });

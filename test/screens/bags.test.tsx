@@ -6,10 +6,10 @@ import { buildBagItem, buildGoBag } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -39,7 +39,7 @@ it('shows 58% for 29 of 50 packed', async () => {
 it('offers each template with its item count and description', async () => {
   await openGoBags();
 
-  await press('New bag');
+  await pressControl('New bag');
 
   for (const { name, items, description } of BAG_TEMPLATES) {
     const row = screen.getByRole('button', { name });
@@ -49,28 +49,28 @@ it('offers each template with its item count and description', async () => {
 
 it('opens a blank bag after it is named', async () => {
   await openGoBags();
-  await press('New bag');
-  await press(/Blank bag/);
+  await pressControl('New bag');
+  await pressControl(/Blank bag/);
 
-  await typeInto('Name', 'Work bag');
-  await press('Create bag');
+  await typeText('Name', 'Work bag');
+  await pressControl('Create bag');
 
   expect(screen.getByRole('heading', { name: 'Work bag' })).toBeOnTheScreen();
 });
 
 it('refuses a blank bag without a name', async () => {
   await openGoBags();
-  await press('New bag');
-  await press(/Blank bag/);
+  await pressControl('New bag');
+  await pressControl(/Blank bag/);
 
-  await press('Create bag');
+  await pressControl('Create bag');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
 
 it('creates one bag on a double tap of a template', async () => {
   const services = await openGoBags();
-  await press('New bag');
+  await pressControl('New bag');
 
   fireEvent.press(screen.getByRole('button', { name: /Car kit/ }));
   fireEvent.press(screen.getByRole('button', { name: /Car kit/ }));
@@ -81,17 +81,17 @@ it('creates one bag on a double tap of a template', async () => {
 
 it('reports a failed creation in the sheet', async () => {
   const services = await openGoBags();
-  await press('New bag');
+  await pressControl('New bag');
   failWrites(services);
 
-  await press(/Car kit/);
+  await pressControl(/Car kit/);
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
 
 it('closes only the sheet on Android Back', async () => {
   await openGoBags();
-  await press('New bag');
+  await pressControl('New bag');
 
   await pressSystemBack();
 

@@ -7,7 +7,7 @@ import {
   buildSupplyItem,
   buildWaterItem,
 } from '../support/builders';
-import { advanceTime, press, renderApp, setAppStatus } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, setAppStatus } from '../support/renderApp';
 
 const MINUTE_MS = 60_000;
 
@@ -44,8 +44,8 @@ it('names what runs out first', async () => {
 it('adds the suggested step from the prefilled editor', async () => {
   await renderApp({ supplyItems: buildStock(44, 162) });
 
-  await press('Add 11 L of water');
-  await press('Save');
+  await pressControl('Add 11 L of water');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Water: 5.0 days')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ it('says when all targets are met', async () => {
 it('opens the Expiring filter from the nudge', async () => {
   await renderApp({ supplyItems: [buildFoodItem({ expiresOn: '2027-01-20' })] });
 
-  await press(/A small step this week/);
+  await pressControl(/A small step this week/);
 
   expect(screen.getByRole('radio', { name: 'Expiring · 1' })).toBeChecked();
 });

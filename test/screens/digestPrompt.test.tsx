@@ -4,7 +4,7 @@ import { buildOutage } from '../support/builders';
 import { buildDigestSettings } from '../support/digestBuilders';
 import {
   advanceTime,
-  press,
+  pressControl,
   pressSystemBack,
   relaunchApp,
   renderApp,
@@ -28,7 +28,7 @@ it('shows the text on the chosen weekday and sends nothing by itself', async () 
 it('sends after approval', async () => {
   const services = await renderApp(DUE_TODAY);
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(services.digestSender.deliveredMessages).toHaveLength(1);
 });
@@ -36,7 +36,7 @@ it('sends after approval', async () => {
 it('sends nothing when skipped', async () => {
   const services = await renderApp(DUE_TODAY);
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(queryPrompt()).toBeNull();
   expect(services.digestSender.requests).toEqual([]);
@@ -98,7 +98,7 @@ it('does not interrupt an open outage', async () => {
 
 it('does not interrupt the flashlight when the weekday begins', async () => {
   const services = await renderApp({ ...DUE_TOMORROW, outages: [buildOutage()] });
-  await press('Flashlight');
+  await pressControl('Flashlight');
   services.clock.advanceBy(DAY_MS);
 
   await advanceTime(services, 60_000);
@@ -109,7 +109,7 @@ it('does not interrupt the flashlight when the weekday begins', async () => {
 it('appears after the outage has ended', async () => {
   await renderApp({ ...DUE_TODAY, outages: [buildOutage()] });
 
-  await press('End outage');
+  await pressControl('End outage');
 
   expect(queryPrompt()).toBeOnTheScreen();
 });

@@ -4,14 +4,14 @@ import { EMPTY_SNAPSHOT } from '@/database/snapshot';
 
 import { buildWaterItem } from '../support/builders';
 import { openDigestSettings, sendTestDigest } from '../support/digestActions';
-import { advanceTimers, press, pressSystemBack, typeInto } from '../support/renderApp';
+import { advanceTimers, pressControl, pressSystemBack, typeText } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 const DIGEST_OFF = { digestSettings: EMPTY_SNAPSHOT.digestSettings };
 
 async function openSetup() {
   const services = await openDigestSettings(DIGEST_OFF);
-  await press(/Weekly digest/, 'switch');
+  await pressControl(/Weekly digest/, 'switch');
   return services;
 }
 
@@ -30,9 +30,9 @@ describe('turning on', () => {
   it('stores the trimmed address and the weekday', async () => {
     const services = await openSetup();
 
-    await typeInto('Email address', ' kim@example.com ');
-    await press('Friday', 'radio');
-    await press('Turn on');
+    await typeText('Email address', ' kim@example.com ');
+    await pressControl('Friday', 'radio');
+    await pressControl('Turn on');
 
     expect(await readDigestSettings(services)).toMatchObject({
       enabled: true,
@@ -44,8 +44,8 @@ describe('turning on', () => {
   it('asks for permission and schedules the prompt', async () => {
     const services = await openSetup();
 
-    await typeInto('Email address', 'kim@example.com');
-    await press('Turn on');
+    await typeText('Email address', 'kim@example.com');
+    await pressControl('Turn on');
     await advanceTimers(500);
 
     expect(services.notifications.scheduled[0]).toMatchObject({
@@ -57,8 +57,8 @@ describe('turning on', () => {
   it('refuses an invalid address', async () => {
     await openSetup();
 
-    await typeInto('Email address', 'kim@example');
-    await press('Turn on');
+    await typeText('Email address', 'kim@example');
+    await pressControl('Turn on');
 
     expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
   });
@@ -67,8 +67,8 @@ describe('turning on', () => {
     const services = await openSetup();
     failWrites(services);
 
-    await typeInto('Email address', 'kim@example.com');
-    await press('Turn on');
+    await typeText('Email address', 'kim@example.com');
+    await pressControl('Turn on');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('kim@example.com')).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('turning on', () => {
 
   it('asks before Android Back discards the address', async () => {
     await openSetup();
-    await typeInto('Email address', 'kim@example.com');
+    await typeText('Email address', 'kim@example.com');
 
     await pressSystemBack();
 
@@ -87,9 +87,9 @@ describe('turning on', () => {
 it('changes the weekday', async () => {
   await openDigestSettings();
 
-  await press(/Every Sunday/);
-  await press('Wednesday', 'radio');
-  await press('Save');
+  await pressControl(/Every Sunday/);
+  await pressControl('Wednesday', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByText('Next on January 13')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ it('changes the weekday', async () => {
 it('turns the digest off', async () => {
   const services = await openDigestSettings();
 
-  await press(/Weekly digest/, 'switch');
+  await pressControl(/Weekly digest/, 'switch');
 
   expect((await readDigestSettings(services)).enabled).toBe(false);
 });
@@ -112,10 +112,10 @@ it('says that email is not set up in a build without a relay URL', async () => {
 describe('a test', () => {
   it('sends exactly the previewed text', async () => {
     const services = await openDigestSettings({ supplyItems: [buildWaterItem({ quantity: 44 })] });
-    await press('Send a test');
+    await pressControl('Send a test');
     const previewedText = screen.getByText(/^Runway:/).props.children;
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(services.digestSender.requests).toMatchObject([{ body: previewedText }]);
   });
@@ -123,8 +123,8 @@ describe('a test', () => {
   it('sends nothing when cancelled', async () => {
     const services = await openDigestSettings();
 
-    await press('Send a test');
-    await press('Cancel');
+    await pressControl('Send a test');
+    await pressControl('Cancel');
 
     expect(services.digestSender.requests).toEqual([]);
   });

@@ -4,12 +4,12 @@ import { buildPlan } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   relaunchApp,
   renderApp,
   setAppStatus,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -17,7 +17,7 @@ const BODY = 'Meet at the oak.';
 
 async function navigateToPlan() {
   await openTab('Info');
-  await press(/^Household plan/);
+  await pressControl(/^Household plan/);
 }
 
 async function openPlan(records = {}) {
@@ -31,7 +31,7 @@ const readStoredBody = async (services) => (await readStoredRecords(services)).p
 
 it('keeps the text when the app is killed right after typing', async () => {
   const services = await openPlan();
-  await typeInto('Your plan', BODY);
+  await typeText('Your plan', BODY);
 
   await relaunchApp(services);
   await navigateToPlan();
@@ -49,7 +49,7 @@ it('stores the last of several quick edits', async () => {
 });
 
 it.each([
-  ['the Back button', () => press('Back')],
+  ['the Back button', () => pressControl('Back')],
   ['Android Back', pressSystemBack],
 ])('saves and leaves on %s while a write is pending', async (_title, goBack) => {
   await openPlan();
@@ -63,7 +63,7 @@ it.each([
 it('inserts a prompt as a heading', async () => {
   await openPlan();
 
-  await press('Add heading: Where we meet');
+  await pressControl('Add heading: Where we meet');
 
   expect(getInput().props.value).toBe('Where we meet:\n');
 });
@@ -72,7 +72,7 @@ describe('after a failed write', () => {
   async function typeWithFailingWrites() {
     const services = await openPlan({ plan: buildPlan() });
     failWrites(services);
-    await typeInto('Your plan', BODY);
+    await typeText('Your plan', BODY);
     return services;
   }
 
@@ -92,9 +92,9 @@ describe('after a failed write', () => {
   });
 
   it.each([
-    ['"Try again"', () => press('Try again')],
+    ['"Try again"', () => pressControl('Try again')],
     ['backgrounding', (services) => setAppStatus(services, 'background')],
-    ['leaving', () => press('Back')],
+    ['leaving', () => pressControl('Back')],
   ])('retries on %s', async (_title, triggerRetry) => {
     const services = await typeWithFailingWrites();
     services.database.clearFailure();
@@ -110,7 +110,7 @@ describe('with text over the limit', () => {
 
   async function typeOverLimit() {
     const services = await openPlan({ plan: buildPlan({ body: BODY }) });
-    await typeInto('Your plan', LONG_BODY);
+    await typeText('Your plan', LONG_BODY);
     return services;
   }
 
@@ -124,8 +124,8 @@ describe('with text over the limit', () => {
   it('keeps the stored plan when the text is discarded', async () => {
     const services = await typeOverLimit();
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(await readStoredBody(services)).toBe(BODY);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildMedicalCard, buildRoute } from '../support/builders';
-import { openTab, press, pressSystemBack, renderApp, typeInto } from '../support/renderApp';
+import { openTab, pressControl, pressSystemBack, renderApp, typeText } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 async function openInfoTab(tabName, records = {}) {
@@ -23,16 +23,16 @@ it.each([
 
 describe('contacts', () => {
   async function fillNewContact(phone = '555 0199') {
-    await press('Add contact');
-    await typeInto('Name', 'Aunt Jo');
-    await typeInto('Phone', phone);
+    await pressControl('Add contact');
+    await typeText('Name', 'Aunt Jo');
+    await typeText('Phone', phone);
   }
 
   it('lists a new contact', async () => {
     await openInfoTab('Contacts');
     await fillNewContact();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Call Aunt Jo' })).toBeOnTheScreen();
   });
@@ -41,7 +41,7 @@ describe('contacts', () => {
     await openInfoTab('Contacts');
     await fillNewContact('ask Mom');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter a phone number, using digits.')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('contacts', () => {
     await fillNewContact();
     failWrites(services);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aunt Jo');
@@ -76,10 +76,10 @@ describe('contacts', () => {
 
   it('updates an edited contact', async () => {
     const services = await openInfoTab('Contacts', { contacts: [buildContact()] });
-    await press(/^Grandma/);
-    await typeInto('Phone', '555 0100');
+    await pressControl(/^Grandma/);
+    await typeText('Phone', '555 0100');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readStoredRecords(services)).contacts).toMatchObject([{ phone: '555 0100' }]);
   });
@@ -89,10 +89,10 @@ describe('contacts', () => {
     ['Cancel', 1],
   ])('answering a deletion with %s leaves %i contacts', async (answer, expectedCount) => {
     const services = await openInfoTab('Contacts', { contacts: [buildContact()] });
-    await press(/^Grandma/);
-    await press('Delete contact');
+    await pressControl(/^Grandma/);
+    await pressControl('Delete contact');
 
-    await press(answer);
+    await pressControl(answer);
 
     expect((await readStoredRecords(services)).contacts).toHaveLength(expectedCount);
   });
@@ -100,10 +100,10 @@ describe('contacts', () => {
   it('reorders contacts', async () => {
     const contacts = [buildContact({ name: 'Ana' }), buildContact({ name: 'Ben' })];
     await openInfoTab('Contacts', { contacts });
-    await press('Reorder');
+    await pressControl('Reorder');
 
-    await press('Move Ben up');
-    await press('Done');
+    await pressControl('Move Ben up');
+    await pressControl('Done');
 
     expect(screen.getAllByRole('button', { name: /^Call / })[0]).toHaveAccessibleName('Call Ben');
   });
@@ -111,7 +111,7 @@ describe('contacts', () => {
   it('dials with one tap', async () => {
     const services = await openInfoTab('Contacts', { contacts: [buildContact()] });
 
-    await press('Call Grandma');
+    await pressControl('Call Grandma');
 
     expect(services.phone.dialedUrls).toEqual(['tel:5550142']);
   });
@@ -120,7 +120,7 @@ describe('contacts', () => {
     const services = await openInfoTab('Contacts', { contacts: [buildContact()] });
     services.phone.isAvailable = false;
 
-    await press('Call Grandma');
+    await pressControl('Call Grandma');
 
     expect(screen.getByText(/You can dial 555 0142/)).toBeOnTheScreen();
   });
@@ -129,17 +129,17 @@ describe('contacts', () => {
 describe('medical cards', () => {
   async function openCard(overrides = {}, records = {}) {
     await openInfoTab('Medical cards', { medicalCards: [buildMedicalCard(overrides)], ...records });
-    await press(/^Maya/);
+    await pressControl(/^Maya/);
   }
 
   it('stores a new card', async () => {
     const services = await openInfoTab('Medical cards');
-    await press('Add medical card');
-    await typeInto('Person', 'Sam');
-    await press('AB-', 'radio');
-    await typeInto('Allergies', 'Latex');
+    await pressControl('Add medical card');
+    await typeText('Person', 'Sam');
+    await pressControl('AB-', 'radio');
+    await typeText('Allergies', 'Latex');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readStoredRecords(services)).medicalCards).toMatchObject([
       { person: 'Sam', bloodType: 'AB-', allergies: 'Latex' },
@@ -160,20 +160,20 @@ describe('medical cards', () => {
 
   it('shows an edit in the large view', async () => {
     await openCard();
-    await press('Edit medical card');
-    await typeInto('Conditions', 'Epilepsy');
+    await pressControl('Edit medical card');
+    await typeText('Conditions', 'Epilepsy');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Epilepsy')).toBeOnTheScreen();
   });
 
   it('goes back when the card is deleted', async () => {
     await openCard();
-    await press('Edit medical card');
-    await press('Delete medical card');
+    await pressControl('Edit medical card');
+    await pressControl('Delete medical card');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('What should a helper know?')).toBeOnTheScreen();
   });
@@ -190,12 +190,12 @@ describe('medical cards', () => {
 describe('routes', () => {
   it('shows the steps and the meeting point of a new route', async () => {
     await openInfoTab('Routes');
-    await press('Add route');
-    await typeInto('Name', 'Uphill');
-    await typeInto('Steps', 'Go north.\nCross the bridge.');
-    await typeInto('Meeting point', 'Water tower');
+    await pressControl('Add route');
+    await typeText('Name', 'Uphill');
+    await typeText('Steps', 'Go north.\nCross the bridge.');
+    await typeText('Meeting point', 'Water tower');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Cross the bridge.')).toBeOnTheScreen();
     expect(screen.getByText('Water tower')).toBeOnTheScreen();
@@ -203,20 +203,20 @@ describe('routes', () => {
 
   it('refuses steps over the limit', async () => {
     await openInfoTab('Routes', { routes: [buildRoute()] });
-    await press('Edit To the school');
-    await typeInto('Steps', 'a'.repeat(20_001));
+    await pressControl('Edit To the school');
+    await typeText('Steps', 'a'.repeat(20_001));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/20,000 characters or fewer/)).toBeOnTheScreen();
   });
 
   it('deletes a route after confirmation', async () => {
     const services = await openInfoTab('Routes', { routes: [buildRoute()] });
-    await press('Edit To the school');
-    await press('Delete route');
+    await pressControl('Edit To the school');
+    await pressControl('Delete route');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect((await readStoredRecords(services)).routes).toEqual([]);
   });

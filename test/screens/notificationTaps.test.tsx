@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../dev/fakes/messaging';
 import { buildFoodItem } from '../support/builders';
 import { buildDigestSettings } from '../support/digestBuilders';
-import { advanceTimers, openTab, press, renderApp } from '../support/renderApp';
+import { advanceTimers, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const EXPIRING_STOCK = { supplyItems: [buildFoodItem({ expiresOn: '2027-02-10' })] };
 
@@ -44,7 +44,7 @@ it('opens the expiring supplies from a cold start', async () => {
 it('opens the digest prompt above its settings from a cold start', async () => {
   await launchByTap('digest', { digestSettings: buildDigestSettings({ weekday: 1 }) });
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(screen.getByText('Last sent')).toBeOnTheScreen();
 });

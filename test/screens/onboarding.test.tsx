@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeLocale } from '../../dev/fakes/system';
 import {
-  press,
+  pressControl,
   pressStepButton,
   pressSystemBack,
   relaunchApp,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -17,8 +17,8 @@ async function openHouseholdStep(deviceLocale = { languageTag: 'en-GB', countryC
   const locale = createFakeLocale();
   locale.setLocale(deviceLocale);
   const services = await renderApp({ household: null }, { locale });
-  await press('I understand', 'checkbox');
-  await press('Get started');
+  await pressControl('I understand', 'checkbox');
+  await pressControl('Get started');
   return services;
 }
 
@@ -30,9 +30,9 @@ async function skipRemainingSteps() {
 
 async function openPackStep() {
   const services = await openHouseholdStep();
-  await press('More adults');
+  await pressControl('More adults');
   await pressStepButton('Next');
-  await press('Germany', 'radio');
+  await pressControl('Germany', 'radio');
   await pressStepButton('Next');
   return services;
 }
@@ -40,8 +40,8 @@ async function openPackStep() {
 it('does not continue until the disclaimer is acknowledged', async () => {
   await renderApp({ household: null });
 
-  await press('Get started');
-  await press('Cancel');
+  await pressControl('Get started');
+  await pressControl('Cancel');
 
   expect(screen.queryByText('Who lives with you?')).toBeNull();
 });
@@ -55,16 +55,16 @@ it('requires at least 1 adult', async () => {
 it('updates the daily need as a pet weight is typed', async () => {
   await openHouseholdStep();
 
-  await press('Add dog');
-  await typeInto('Dog weight, optional', '30');
+  await pressControl('Add dog');
+  await typeText('Dog weight, optional', '30');
 
   expect(screen.getByText('5.5 L')).toBeOnTheScreen();
 });
 
 it('stays on the household step with a message for an invalid weight', async () => {
   await openHouseholdStep();
-  await press('Add cat');
-  await typeInto('Cat weight, optional', '-4');
+  await pressControl('Add cat');
+  await typeText('Cat weight, optional', '-4');
 
   await pressStepButton('Next');
 
@@ -85,8 +85,8 @@ it('defaults to the US region and US units on a US phone', async () => {
 
 it('stores a weight in pounds as kilograms', async () => {
   const services = await openHouseholdStep(US_LOCALE);
-  await press('Add dog');
-  await typeInto('Dog weight, optional', '100');
+  await pressControl('Add dog');
+  await typeText('Dog weight, optional', '100');
 
   await skipRemainingSteps();
 
@@ -121,7 +121,7 @@ it('advances one step on a double tap', async () => {
   await openHouseholdStep();
 
   await pressStepButton('Next');
-  await press('Next');
+  await pressControl('Next');
 
   expect(screen.getByText('Where do you live?')).toBeOnTheScreen();
 });
@@ -138,7 +138,7 @@ it('is not shown again after a relaunch', async () => {
 it('gives haptic feedback when the checkbox is toggled', async () => {
   const services = await renderApp({ household: null });
 
-  await press('I understand', 'checkbox');
+  await pressControl('I understand', 'checkbox');
 
   expect(services.haptics.played).toEqual(['selection']);
 });

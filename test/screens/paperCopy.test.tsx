@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildHousehold, buildMedicalCard } from '../support/builders';
-import { openTab, press, pressSystemBack, renderApp } from '../support/renderApp';
+import { openTab, pressControl, pressSystemBack, renderApp } from '../support/renderApp';
 
 async function openPaperCopy(records = {}) {
   const services = await renderApp(records);
   await openTab('Info');
-  await press('Paper copy');
+  await pressControl('Paper copy');
   return services;
 }
 
 async function printDocument(services) {
-  await press('Print or save as PDF');
+  await pressControl('Print or save as PDF');
   return services.printing.printedDocuments[0];
 }
 
@@ -39,7 +39,7 @@ it('omits medical cards by default', async () => {
 it('prints medical cards when chosen', async () => {
   const services = await openPaperCopy({ medicalCards: [buildMedicalCard()] });
 
-  await press(/Medical cards/, 'switch');
+  await pressControl(/Medical cards/, 'switch');
 
   expect(await printDocument(services)).toContain('Penicillin');
 });
@@ -47,7 +47,7 @@ it('prints medical cards when chosen', async () => {
 it('omits wallet cards when they are turned off', async () => {
   const services = await openPaperCopy();
 
-  await press(/Wallet cards/, 'switch');
+  await pressControl(/Wallet cards/, 'switch');
 
   expect(await printDocument(services)).not.toContain('Wallet cards');
 });
@@ -56,7 +56,7 @@ it('reports a rejection of the print service', async () => {
   const services = await openPaperCopy();
   jest.spyOn(services.printing, 'printHtml').mockRejectedValue(new Error('No print spooler'));
 
-  await press('Print or save as PDF');
+  await pressControl('Print or save as PDF');
 
   expect(screen.getByText(/Printing could not be started/)).toBeOnTheScreen();
 });

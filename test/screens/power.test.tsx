@@ -4,10 +4,10 @@ import { buildPowerLoad, buildPowerSource } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
@@ -65,9 +65,9 @@ describe('sources', () => {
   it('changes the charge from the list', async () => {
     await openPower();
 
-    await press(/100% charged/);
-    await press('50%', 'radio');
-    await press('Save');
+    await pressControl(/100% charged/);
+    await pressControl('50%', 'radio');
+    await pressControl('Save');
 
     expect(screen.getByText('8.5 h')).toBeOnTheScreen();
   });
@@ -75,85 +75,85 @@ describe('sources', () => {
   it('adds a preset', async () => {
     const services = await openPower({ powerSources: [] });
 
-    await press('Add a battery');
-    await press('Power bank (20,000 mAh)');
-    await press('Save');
+    await pressControl('Add a battery');
+    await pressControl('Power bank (20,000 mAh)');
+    await pressControl('Save');
 
     expect((await readStoredRecords(services)).powerSources).toMatchObject([{ capacityWh: 74 }]);
   });
 
   it('converts Ah and volts to Wh', async () => {
     await openPower();
-    await press(/^Power station/);
+    await pressControl(/^Power station/);
 
-    await press('Ah', 'radio');
-    await typeInto('Capacity', '100');
-    await typeInto('Voltage', '12.8');
-    await press('Save');
+    await pressControl('Ah', 'radio');
+    await typeText('Capacity', '100');
+    await typeText('Voltage', '12.8');
+    await pressControl('Save');
 
     expect(screen.getByText('1,280 Wh')).toBeOnTheScreen();
   });
 
   it('corrects a likely mAh value with one tap', async () => {
     await openPower();
-    await press(/^Power station/);
-    await typeInto('Capacity', '20000');
+    await pressControl(/^Power station/);
+    await typeText('Capacity', '20000');
 
-    await press('Use mAh');
-    await press('Save');
+    await pressControl('Use mAh');
+    await pressControl('Save');
 
     expect(screen.getByText('74 Wh')).toBeOnTheScreen();
   });
 
   it('saves a large Wh value despite the mAh question', async () => {
     await openPower();
-    await press(/^Power station/);
-    await typeInto('Capacity', '13500');
+    await pressControl(/^Power station/);
+    await typeText('Capacity', '13500');
     expect(screen.getByText('Did you mean mAh?')).toBeOnTheScreen();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('13,500 Wh')).toBeOnTheScreen();
   });
 
   it('shows the capacity limit at the field', async () => {
     await openPower();
-    await press(/^Power station/);
+    await pressControl(/^Power station/);
 
-    await typeInto('Capacity', '200000');
-    await press('Save');
+    await typeText('Capacity', '200000');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter a capacity of up to 100,000 Wh.')).toBeOnTheScreen();
   });
 
   it('clears the capacity error when the unit changes to mAh', async () => {
     await openPower();
-    await press(/^Power station/);
-    await typeInto('Capacity', '200000');
-    await press('Save');
+    await pressControl(/^Power station/);
+    await typeText('Capacity', '200000');
+    await pressControl('Save');
 
-    await press('Use mAh');
+    await pressControl('Use mAh');
 
     expect(screen.queryByText(/Enter a capacity/)).toBeNull();
   });
 
   it('deletes a source after confirmation', async () => {
     const services = await openPower();
-    await press(/^Power station/);
+    await pressControl(/^Power station/);
 
-    await press('Delete battery');
-    await press('Delete');
+    await pressControl('Delete battery');
+    await pressControl('Delete');
 
     expect((await readStoredRecords(services)).powerSources).toEqual([]);
   });
 
   it('keeps the input when the save fails', async () => {
     const services = await openPower();
-    await press(/^Power station/);
-    await typeInto('Name', 'Garage battery');
+    await pressControl(/^Power station/);
+    await typeText('Name', 'Garage battery');
     failWrites(services);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Garage battery');
@@ -164,7 +164,7 @@ describe('loads', () => {
   it('toggles essential from the list', async () => {
     await openPower();
 
-    await press('Fridge is essential', 'switch');
+    await pressControl('Fridge is essential', 'switch');
 
     expect(screen.getByText(/Nothing is marked essential/)).toBeOnTheScreen();
   });
@@ -173,74 +173,74 @@ describe('loads', () => {
     const services = await openPower();
     failWrites(services);
 
-    await press('Fridge is essential', 'switch');
+    await pressControl('Fridge is essential', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Fridge is essential' })).toBeChecked();
   });
 
   it('fills the fields from a preset', async () => {
     await openPower();
-    await press('Add a load');
+    await pressControl('Add a load');
 
-    await press('Laptop');
-    await press('Save');
+    await pressControl('Laptop');
+    await pressControl('Save');
 
     expect(screen.getByText('60 W · 4 h a day')).toBeOnTheScreen();
   });
 
   it('reveals the remaining presets', async () => {
     await openPower();
-    await press('Add a load');
+    await pressControl('Add a load');
 
-    await press(/\d+ more/);
+    await pressControl(/\d+ more/);
 
     expect(screen.getByRole('button', { name: 'Sump pump' })).toBeOnTheScreen();
   });
 
   it('tells the user to check the label of a medical device', async () => {
     await openPower();
-    await press('Add a load');
+    await pressControl('Add a load');
 
-    await typeInto('Name', 'mobility');
-    await press('Mobility scooter charger');
+    await typeText('Name', 'mobility');
+    await pressControl('Mobility scooter charger');
 
     expect(screen.getByText('Check the label on your device')).toBeOnTheScreen();
   });
 
   it('previews the runway of an edit', async () => {
     await openPower();
-    await press(/^Fridge/);
+    await pressControl(/^Fridge/);
 
-    await typeInto('Watts', '25');
+    await typeText('Watts', '25');
 
     expect(screen.getByText('Backup power: 17.0 h → 34.0 h')).toBeOnTheScreen();
   });
 
   it('reads decimal commas', async () => {
     await openPower();
-    await press(/^Fridge/);
+    await pressControl(/^Fridge/);
 
-    await typeInto('Watts', '7,5');
-    await typeInto('Hours a day', ',5');
-    await press('Save');
+    await typeText('Watts', '7,5');
+    await typeText('Hours a day', ',5');
+    await pressControl('Save');
 
     expect(screen.getByText('7.5 W · 0.5 h a day')).toBeOnTheScreen();
   });
 
   it('refuses more than 24 hours a day at the field', async () => {
     await openPower();
-    await press(/^Fridge/);
+    await pressControl(/^Fridge/);
 
-    await typeInto('Hours a day', '25');
-    await press('Save');
+    await typeText('Hours a day', '25');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter more than 0 and up to 24 hours.')).toBeOnTheScreen();
   });
 
   it('adds one load on a double tap of Save', async () => {
     const services = await openPower({ powerLoads: [] });
-    await press('Add an essential load');
-    await press('Laptop');
+    await pressControl('Add an essential load');
+    await pressControl('Laptop');
 
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -251,18 +251,18 @@ describe('loads', () => {
 
   it('deletes a load after confirmation', async () => {
     const services = await openPower();
-    await press(/^Fridge/);
+    await pressControl(/^Fridge/);
 
-    await press('Delete load');
-    await press('Delete');
+    await pressControl('Delete load');
+    await pressControl('Delete');
 
     expect((await readStoredRecords(services)).powerLoads).toEqual([]);
   });
 
   it('asks before Android Back discards an edit', async () => {
     await openPower();
-    await press('Add a load');
-    await press('Laptop');
+    await pressControl('Add a load');
+    await pressControl('Laptop');
 
     await pressSystemBack();
 

@@ -4,17 +4,17 @@ import { buildWaterItem } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
 
 async function openQuickAdd(records = {}) {
   const services = await renderApp(records);
   await openTab('Supplies');
-  await press('Quick add');
+  await pressControl('Quick add');
   return services;
 }
 
@@ -25,10 +25,10 @@ async function readSupplies(services) {
 it('saves one usual package for each tap', async () => {
   const services = await openQuickAdd();
 
-  await press('Add Bottled water');
-  await press('Add Bottled water');
-  await press('Add White rice');
-  await press('Save 2 supplies');
+  await pressControl('Add Bottled water');
+  await pressControl('Add Bottled water');
+  await pressControl('Add White rice');
+  await pressControl('Save 2 supplies');
 
   expect(await readSupplies(services)).toMatchObject([
     { name: 'Bottled water', quantity: 12, litersPerUnit: 1.5 },
@@ -39,16 +39,16 @@ it('saves one usual package for each tap', async () => {
 it('shows the runway with the selection before saving', async () => {
   await openQuickAdd({ supplyItems: [buildWaterItem({ quantity: 13 })] });
 
-  await press('Add Bottled water');
+  await pressControl('Add Bottled water');
 
   expect(screen.getByText('Water 2.0 days')).toBeOnTheScreen();
 });
 
 it('disables Save when the last package is removed', async () => {
   await openQuickAdd();
-  await press('Add Pasta');
+  await pressControl('Add Pasta');
 
-  await press('Remove Pasta');
+  await pressControl('Remove Pasta');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -56,10 +56,10 @@ it('disables Save when the last package is removed', async () => {
 it('saves a typed quantity in gallons with US units', async () => {
   const services = await openQuickAdd({ preferences: buildPreferences({ unitSystem: 'us' }) });
 
-  await press(/^Drinking water/);
-  await typeInto('Quantity', '2,5');
-  await press('Done');
-  await press('Save 1 supply');
+  await pressControl(/^Drinking water/);
+  await typeText('Quantity', '2,5');
+  await pressControl('Done');
+  await pressControl('Save 1 supply');
 
   expect(await readSupplies(services)).toMatchObject([{ quantity: 2.5, unit: 'gal' }]);
 });
@@ -67,9 +67,9 @@ it('saves a typed quantity in gallons with US units', async () => {
 it('refuses a negative quantity', async () => {
   await openQuickAdd();
 
-  await press(/^Pasta/);
-  await typeInto('Quantity', '-1');
-  await press('Done');
+  await pressControl(/^Pasta/);
+  await typeText('Quantity', '-1');
+  await pressControl('Done');
 
   expect(screen.getByText('Enter 0 or more.')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ it('refuses a negative quantity', async () => {
 it('finds an entry by its alias', async () => {
   await openQuickAdd();
 
-  await typeInto('Search the catalog', 'nappies');
+  await typeText('Search the catalog', 'nappies');
 
   expect(screen.getByRole('button', { name: 'Add Diapers' })).toBeOnTheScreen();
 });
@@ -85,34 +85,34 @@ it('finds an entry by its alias', async () => {
 it('says when a search finds nothing', async () => {
   await openQuickAdd();
 
-  await typeInto('Search the catalog', 'zzz');
+  await typeText('Search the catalog', 'zzz');
 
   expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
 });
 
 it('opens the editor for a name that is not in the catalog', async () => {
   await openQuickAdd();
-  await typeInto('Search the catalog', 'Kayak');
+  await typeText('Search the catalog', 'Kayak');
 
-  await press('Add it yourself');
+  await pressControl('Add it yourself');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kayak');
 });
 
 it('lists the selection from every category under Selected', async () => {
   await openQuickAdd();
-  await press('Add Pasta');
-  await press('Water', 'radio');
-  await press('Add Sparkling water');
+  await pressControl('Add Pasta');
+  await pressControl('Water', 'radio');
+  await pressControl('Add Sparkling water');
 
-  await press('Selected · 2', 'radio');
+  await pressControl('Selected · 2', 'radio');
 
   expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(2);
 });
 
 it('saves once on a double tap', async () => {
   const services = await openQuickAdd();
-  await press('Add Pasta');
+  await pressControl('Add Pasta');
   const saveButton = screen.getByRole('button', { name: 'Save 1 supply' });
 
   fireEvent.press(saveButton);
@@ -124,20 +124,20 @@ it('saves once on a double tap', async () => {
 
 it('undoes a save', async () => {
   const services = await openQuickAdd();
-  await press('Add Pasta');
-  await press('Save 1 supply');
+  await pressControl('Add Pasta');
+  await pressControl('Save 1 supply');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await readSupplies(services)).toEqual([]);
 });
 
 it('keeps the selection when the write fails', async () => {
   const services = await openQuickAdd();
-  await press('Add Pasta');
+  await pressControl('Add Pasta');
   failWrites(services);
 
-  await press('Save 1 supply');
+  await pressControl('Save 1 supply');
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save 1 supply' })).toBeEnabled();
@@ -145,7 +145,7 @@ it('keeps the selection when the write fails', async () => {
 
 it('asks before Android Back discards a selection', async () => {
   await openQuickAdd();
-  await press('Add Pasta');
+  await pressControl('Add Pasta');
 
   await pressSystemBack();
 

@@ -12,7 +12,7 @@ import {
   buildRoute,
   buildWaterItem,
 } from '../support/builders';
-import { press, pressSystemBack, renderApp } from '../support/renderApp';
+import { pressControl, pressSystemBack, renderApp } from '../support/renderApp';
 
 const bag = buildGoBag();
 const COMPLETE_RECORDS = {
@@ -29,7 +29,7 @@ const COMPLETE_RECORDS = {
 
 async function openReadiness(records = {}) {
   await renderApp(records);
-  await press(/^Readiness \d+ out of 100/);
+  await pressControl(/^Readiness \d+ out of 100/);
 }
 
 it('shows the points of each part', async () => {
@@ -79,7 +79,7 @@ it.each([
 ])('opens the screen of %s', async (rowName, tabName) => {
   await openReadiness();
 
-  await press(rowName);
+  await pressControl(rowName);
 
   expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
 });

@@ -7,11 +7,11 @@ import { buildFoodItem, buildOutage } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   relaunchApp,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { createSeededServices, failWrites, launchStore } from '../support/testServices';
 
@@ -22,11 +22,11 @@ const queryOffer = () => screen.queryByRole('heading', { name: 'Want reminders?'
 
 async function addSupply(expiryText, name = 'Soup') {
   await openTab('Supplies');
-  await press('Add a supply');
-  await typeInto('Name', name);
-  await typeInto('Quantity', '6');
-  await typeInto(/^Expiry date/, expiryText);
-  await press('Save');
+  await pressControl('Add a supply');
+  await typeText('Name', name);
+  await typeText('Quantity', '6');
+  await typeText(/^Expiry date/, expiryText);
+  await pressControl('Save');
   await advanceTimers(OFFER_DELAY_MS);
 }
 
@@ -52,7 +52,7 @@ it('appears after the first item with an expiry date, before asking for permissi
 it('asks for permission and schedules the item when accepted', async () => {
   const { notifications } = await openOffer();
 
-  await press('Turn on');
+  await pressControl('Turn on');
   await advanceTimers(500);
 
   expect(notifications.scheduled).toContainEqual(
@@ -64,7 +64,7 @@ it('says what to do when permission is denied', async () => {
   const { notifications } = await openOffer();
   notifications.requestResult = 'denied';
 
-  await press('Turn on');
+  await pressControl('Turn on');
 
   expect(screen.getByText(/allow notifications in Settings/)).toBeOnTheScreen();
 });
@@ -72,13 +72,13 @@ it('says what to do when permission is denied', async () => {
 it('stays open when the acceptance cannot be saved', async () => {
   failWrites(await openOffer());
 
-  await press('Turn on');
+  await pressControl('Turn on');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
 });
 
 it.each([
-  ['"No thanks"', () => press('No thanks')],
+  ['"No thanks"', () => pressControl('No thanks')],
   ['Android Back', pressSystemBack],
 ])('does not appear again after %s', async (_action, declineOffer) => {
   const services = await openOffer();
@@ -113,11 +113,11 @@ it('does not appear for restored items', async () => {
   const backupFile = await buildBackupFile(DATED_STOCK);
   const { files } = await renderApp();
   files.nextPickedFile = backupFile;
-  await press('Settings');
-  await press(/^Backup and restore/);
-  await press('Restore a backup');
+  await pressControl('Settings');
+  await pressControl(/^Backup and restore/);
+  await pressControl('Restore a backup');
 
-  await press('Replace my data');
+  await pressControl('Replace my data');
   await advanceTimers(OFFER_DELAY_MS);
 
   expect(screen.getByText(/restored/i)).toBeOnTheScreen();
@@ -126,7 +126,7 @@ it('does not appear for restored items', async () => {
 
 it('does not interrupt an open outage', async () => {
   await renderApp({ outages: [buildOutage()] });
-  await press('Leave without ending the outage');
+  await pressControl('Leave without ending the outage');
 
   await addSupply('2027-03-31');
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../dev/fakes/messaging';
 import { buildFoodItem } from '../support/builders';
 import { buildDigestSettings } from '../support/digestBuilders';
-import { advanceTimers, press, renderApp, setAppStatus } from '../support/renderApp';
+import { advanceTimers, pressControl, renderApp, setAppStatus } from '../support/renderApp';
 import { buildPreferences, failWrites } from '../support/testServices';
 
 const DEBOUNCE_MS = 500;
@@ -17,13 +17,13 @@ function launchWithPermission(permission, records = {}) {
 
 async function openReminderSettings(permission, records = {}) {
   const services = await launchWithPermission(permission, records);
-  await press('Settings');
-  await press(/^Reminders/);
+  await pressControl('Settings');
+  await pressControl(/^Reminders/);
   return services;
 }
 
 async function toggleSwitch(name) {
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   await advanceTimers(DEBOUNCE_MS);
 }
 
@@ -67,7 +67,7 @@ it('cancels a reminder that is turned off', async () => {
 
 it('applies a change at once when the app goes to the background', async () => {
   const services = await openReminderSettings('granted', NUDGE_ON);
-  await press(/Weekly nudge/, 'switch');
+  await pressControl(/Weekly nudge/, 'switch');
 
   await setAppStatus(services, 'background');
 
@@ -77,7 +77,7 @@ it('applies a change at once when the app goes to the background', async () => {
 it('links to the system settings when permission is denied', async () => {
   const { notifications } = await openReminderSettings('denied');
 
-  await press(/Notifications are off for Tideover/);
+  await pressControl(/Notifications are off for Tideover/);
 
   expect(notifications.settingsOpenCount).toBe(1);
 });
@@ -95,7 +95,7 @@ it('schedules on resume after permission was granted in the system settings', as
 it('offers the permission prompt for reminders that are already on', async () => {
   const { notifications } = await openReminderSettings('undetermined', NUDGE_ON);
 
-  await press(/Allow notifications/);
+  await pressControl(/Allow notifications/);
   await advanceTimers(DEBOUNCE_MS);
 
   expect(notifications.scheduled).not.toEqual([]);
@@ -132,7 +132,7 @@ it('reports that the system settings did not open', async () => {
   const { notifications } = await openReminderSettings('denied');
   notifications.openSystemSettings = () => Promise.reject(new Error('No activity found'));
 
-  await press(/Notifications are off for Tideover/);
+  await pressControl(/Notifications are off for Tideover/);
 
   expect(screen.getByText(/The settings did not open/)).toBeOnTheScreen();
 });

@@ -3,19 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { MEMBER_PACK_LINES } from '@/content/starterPacks';
 
 import { buildHousehold, buildWaterItem } from '../support/builders';
-import { press, pressSystemBack, renderApp } from '../support/renderApp';
+import { pressControl, pressSystemBack, renderApp } from '../support/renderApp';
 import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
 
 async function openSettings(records = {}) {
   const services = await renderApp(records);
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
 it('shows the disclaimer', async () => {
   await openSettings();
 
-  await press(/Disclaimer/);
+  await pressControl(/Disclaimer/);
 
   expect(screen.getByText(/follow your local authorities/)).toBeOnTheScreen();
 });
@@ -23,8 +23,8 @@ it('shows the disclaimer', async () => {
 it('stores the chosen unit system', async () => {
   const services = await openSettings();
 
-  await press(/Units/);
-  await press(/US units/, 'radio');
+  await pressControl(/Units/);
+  await pressControl(/US units/, 'radio');
 
   expect((await readStoredRecords(services)).preferences.unitSystem).toBe('us');
 });
@@ -33,15 +33,15 @@ it('reports a failed write', async () => {
   const services = await openSettings();
   failWrites(services);
 
-  await press(/Units/);
-  await press(/US units/, 'radio');
+  await pressControl(/Units/);
+  await pressControl(/US units/, 'radio');
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
 
 it('closes only the sheet on Android Back', async () => {
   await openSettings();
-  await press(/Disclaimer/);
+  await pressControl(/Disclaimer/);
 
   await pressSystemBack();
 
@@ -66,10 +66,10 @@ describe('household', () => {
 
   it('recomputes pack targets on save', async () => {
     const services = await openSettings({ supplyItems: [packWater] });
-    await press(/^Household/);
+    await pressControl(/^Household/);
 
-    await press('More adults');
-    await press('Save');
+    await pressControl('More adults');
+    await pressControl('Save');
 
     expect((await readStoredRecords(services)).supplyItems).toMatchObject([{ targetQty: 224 }]);
   });
@@ -80,20 +80,20 @@ describe('household', () => {
       household,
       preferences: buildPreferences({ unitSystem: 'us' }),
     });
-    await press(/^Household/);
+    await pressControl(/^Household/);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readStoredRecords(services)).household.pets).toEqual(household.pets);
   });
 
   it('offers the lines for a new pet', async () => {
     const services = await openSettings();
-    await press(/^Household/);
-    await press('Add cat');
-    await press('Save');
+    await pressControl(/^Household/);
+    await pressControl('Add cat');
+    await pressControl('Save');
 
-    await press(/^Add \d+ targets/);
+    await pressControl(/^Add \d+ targets/);
 
     expect((await readStoredRecords(services)).supplyItems).toHaveLength(
       MEMBER_PACK_LINES.cat.length,
@@ -102,8 +102,8 @@ describe('household', () => {
 
   it('asks before Android Back discards changes', async () => {
     await openSettings();
-    await press(/^Household/);
-    await press('More adults');
+    await pressControl(/^Household/);
+    await pressControl('More adults');
 
     await pressSystemBack();
 
@@ -112,12 +112,12 @@ describe('household', () => {
 
   it('forgets discarded changes on the next visit', async () => {
     await openSettings();
-    await press(/^Household/);
-    await press('More adults');
-    await press('Back');
-    await press('Discard');
+    await pressControl(/^Household/);
+    await pressControl('More adults');
+    await pressControl('Back');
+    await pressControl('Discard');
 
-    await press(/^Household/);
+    await pressControl(/^Household/);
 
     expect(screen.getByText('5,400 kcal')).toBeOnTheScreen();
   });
@@ -125,9 +125,9 @@ describe('household', () => {
 
 it('stores a new region and offers its pack without adding it', async () => {
   const services = await openSettings();
-  await press(/^Region/);
+  await pressControl(/^Region/);
 
-  await press('Japan', 'radio');
+  await pressControl('Japan', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Japan pack' })).toBeOnTheScreen();
   expect(await readStoredRecords(services)).toMatchObject({

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFoodItem, buildSupplyItem, buildWaterItem } from '../support/builders';
-import { advanceTimers, openTab, press, pressSystemBack, renderApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  openTab,
+  pressControl,
+  pressSystemBack,
+  renderApp,
+} from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 const WEEK_OF_FOOD = buildFoodItem({ quantity: 100 });
@@ -12,7 +18,7 @@ const EXPIRING_WATER = buildWaterItem({ quantity: 77, expiresOn: '2027-01-23' })
 async function openShoppingList(supplyItems) {
   const services = await renderApp({ supplyItems });
   await openTab('Supplies');
-  await press('Shopping list');
+  await pressControl('Shopping list');
   return services;
 }
 
@@ -24,16 +30,16 @@ describe('purchases', () => {
   it('logs the listed quantity', async () => {
     const services = await openShoppingList([THREE_DAYS_OF_WATER]);
 
-    await press('Got it: Water, 44 L');
+    await pressControl('Got it: Water, 44 L');
 
     expect(await readWater(services)).toMatchObject([{ quantity: 77 }]);
   });
 
   it('undoes a purchase', async () => {
     const services = await openShoppingList([THREE_DAYS_OF_WATER]);
-    await press('Got it: Water, 44 L');
+    await pressControl('Got it: Water, 44 L');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readWater(services)).toMatchObject([{ quantity: 33 }]);
   });
@@ -41,8 +47,8 @@ describe('purchases', () => {
   it('ignores the second tap of a double tap, which lands on the next row', async () => {
     await openShoppingList([THREE_DAYS_OF_WATER]);
 
-    await press(/Got it: Water/);
-    await press(/Got it: Baked beans/);
+    await pressControl(/Got it: Water/);
+    await pressControl(/Got it: Baked beans/);
 
     expect(screen.getByRole('button', { name: /Got it: Baked beans/ })).toBeOnTheScreen();
   });
@@ -50,9 +56,9 @@ describe('purchases', () => {
   it('says that the goal is reached after the last row', async () => {
     await openShoppingList([THREE_DAYS_OF_WATER, WEEK_OF_FOOD, buildSupplyItem({ targetQty: 2 })]);
 
-    await press(/Got it: Water/);
+    await pressControl(/Got it: Water/);
     await advanceTimers(500);
-    await press(/Got it: Flashlight/);
+    await pressControl(/Got it: Flashlight/);
 
     expect(screen.getByText('You are set for 7 days')).toBeOnTheScreen();
   });
@@ -60,7 +66,7 @@ describe('purchases', () => {
   it('follows the chosen goal', async () => {
     await openShoppingList([THREE_DAYS_OF_WATER]);
 
-    await press('14 days', 'radio');
+    await pressControl('14 days', 'radio');
 
     expect(screen.getByRole('button', { name: 'Got it: Water, 121 L' })).toBeOnTheScreen();
   });
@@ -69,7 +75,7 @@ describe('purchases', () => {
     const services = await openShoppingList([THREE_DAYS_OF_WATER]);
     failWrites(services);
 
-    await press(/Got it: Water/);
+    await pressControl(/Got it: Water/);
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   });
@@ -89,25 +95,25 @@ describe('replacements', () => {
   it('stores the new expiry date', async () => {
     const services = await openShoppingList([EXPIRING_WATER, WEEK_OF_FOOD]);
 
-    await press('Got it: Water, 77 L · expires in 12 days');
-    await press(/1 year/);
+    await pressControl('Got it: Water, 77 L · expires in 12 days');
+    await pressControl(/1 year/);
 
     expect(await readWater(services)).toMatchObject([{ quantity: 77, expiresOn: '2028-01-11' }]);
   });
 
   it('undoes a replacement', async () => {
     const services = await openShoppingList([EXPIRING_WATER, WEEK_OF_FOOD]);
-    await press(/Got it: Water/);
-    await press(/1 year/);
+    await pressControl(/Got it: Water/);
+    await pressControl(/1 year/);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readWater(services)).toMatchObject([{ expiresOn: '2027-01-23' }]);
   });
 
   it('closes only the sheet on Android Back', async () => {
     await openShoppingList([EXPIRING_WATER, WEEK_OF_FOOD]);
-    await press(/Got it: Water/);
+    await pressControl(/Got it: Water/);
 
     await pressSystemBack();
 
@@ -132,7 +138,7 @@ describe('sharing', () => {
       buildSupplyItem({ targetQty: 2 }),
     ]);
 
-    await press('Share the list');
+    await pressControl('Share the list');
 
     expect(services.sharing.sharedTexts).toEqual([
       'Shopping list for 7 days\n\nTo buy\n- Flashlight: 1 item\n\nUse up and replace\n- Water: 77 L · expires in 12 days',
@@ -143,7 +149,7 @@ describe('sharing', () => {
     const services = await openShoppingList([]);
     jest.spyOn(services.sharing, 'shareText').mockRejectedValue(new Error('No activity'));
 
-    await press('Share the list');
+    await pressControl('Share the list');
 
     expect(screen.getByText(/could not be shared/)).toBeOnTheScreen();
   });
@@ -181,7 +187,7 @@ describe('milestones', () => {
   it('stores a dismissal', async () => {
     const services = await renderApp({ supplyItems: [WEEK_OF_WATER, WEEK_OF_FOOD] });
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect((await readStoredRecords(services)).preferences.acknowledgedMilestoneDays).toBe(7);
   });
@@ -189,7 +195,7 @@ describe('milestones', () => {
   it('opens the shopping list for the next goal', async () => {
     await renderApp({ supplyItems: [WEEK_OF_WATER, WEEK_OF_FOOD] });
 
-    await press('Aim for 14 days');
+    await pressControl('Aim for 14 days');
 
     expect(screen.getByRole('radio', { name: '14 days' })).toBeChecked();
   });

@@ -5,22 +5,22 @@ import { exportSuppliesCsv } from '@/validations/csv/exportSuppliesCsv';
 
 import { buildPickedFile } from '../../dev/fakes/documents';
 import { buildFoodItem, buildWaterItem } from '../support/builders';
-import { advanceTimers, press, pressSystemBack, renderApp } from '../support/renderApp';
+import { advanceTimers, pressControl, pressSystemBack, renderApp } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 const TWO_ROWS = 'Name,Quantity\nFlashlight,2\nRope,1';
 
 async function openSpreadsheets(supplyItems = []) {
   const services = await renderApp({ supplyItems });
-  await press('Settings');
-  await press(/Spreadsheets/);
+  await pressControl('Settings');
+  await pressControl(/Spreadsheets/);
   return services;
 }
 
 async function chooseFile(file, supplyItems = []) {
   const services = await openSpreadsheets(supplyItems);
   services.files.nextPickedFile = file;
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   return services;
 }
 
@@ -29,8 +29,8 @@ function chooseCsv(content, supplyItems = []) {
 }
 
 async function answerQuestion(name) {
-  await press(name, 'radio');
-  await press('Continue');
+  await pressControl(name, 'radio');
+  await pressControl('Continue');
 }
 
 async function readSupplies(services) {
@@ -47,7 +47,7 @@ describe('import', () => {
   it('adds the previewed rows', async () => {
     const services = await chooseCsv(TWO_ROWS);
 
-    await press('Import 2 rows');
+    await pressControl('Import 2 rows');
 
     expect(await readSupplies(services)).toMatchObject([
       { name: 'Flashlight', quantity: 2 },
@@ -63,9 +63,9 @@ describe('import', () => {
 
   it('undoes an import', async () => {
     const services = await chooseCsv(TWO_ROWS);
-    await press('Import 2 rows');
+    await pressControl('Import 2 rows');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readSupplies(services)).toEqual([]);
   });
@@ -74,7 +74,7 @@ describe('import', () => {
     const services = await chooseCsv(TWO_ROWS);
     failWrites(services);
 
-    await press('Import 2 rows');
+    await pressControl('Import 2 rows');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByText('Will be added')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('import', () => {
     const deleteCachedFiles = jest.spyOn(services.files, 'deleteCachedFiles');
     services.files.nextPickedFile = buildPickedFile('list.csv', TWO_ROWS);
 
-    await press('Choose a CSV file');
+    await pressControl('Choose a CSV file');
 
     expect(deleteCachedFiles).toHaveBeenCalled();
   });
@@ -122,7 +122,7 @@ describe('import', () => {
 
     await answerQuestion(/April 3, 2028/);
     await answerQuestion(/Decimals follow a comma/);
-    await press('Import 2 rows');
+    await pressControl('Import 2 rows');
 
     expect(await readSupplies(services)).toMatchObject([
       { quantity: 1.5, expiresOn: '2028-04-03' },
@@ -154,7 +154,7 @@ describe('import', () => {
     const water = buildWaterItem({ quantity: 5 });
     const services = await chooseCsv(exportSuppliesCsv([water, buildFoodItem()], 'en-US'), [water]);
 
-    await press('Import 1 row');
+    await pressControl('Import 1 row');
 
     expect(await readSupplies(services)).toMatchObject([{ quantity: 5 }, { name: 'Beans' }]);
   });
@@ -165,7 +165,7 @@ describe('import', () => {
       [buildWaterItem({ quantity: 5 })],
     );
 
-    await press('Import 1 row');
+    await pressControl('Import 1 row');
 
     expect(await readSupplies(services)).toMatchObject([{ quantity: 8 }]);
   });
@@ -174,8 +174,8 @@ describe('import', () => {
     const csv = exportSuppliesCsv([buildWaterItem({ quantity: 3 }), buildFoodItem()], 'en-US');
     const services = await chooseCsv(csv, [buildWaterItem({ quantity: 5 })]);
 
-    await press('Skip what I already have', 'switch');
-    await press('Import 1 row');
+    await pressControl('Skip what I already have', 'switch');
+    await pressControl('Import 1 row');
 
     expect(await readSupplies(services)).toMatchObject([{ quantity: 5 }, { name: 'Beans' }]);
   });
@@ -193,7 +193,7 @@ describe('export', () => {
   it('saves the supplies under a dated name', async () => {
     const services = await openSpreadsheets([buildWaterItem()]);
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
 
     expect(services.files.savedFiles).toMatchObject([
       {
@@ -211,7 +211,7 @@ describe('export', () => {
     const services = await openSpreadsheets([buildWaterItem()]);
     services.files.nextSaveResult = result;
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
     await advanceTimers();
 
     expect(screen.queryAllByText('Saved')).toHaveLength(expectedCount);
@@ -221,7 +221,7 @@ describe('export', () => {
     const services = await openSpreadsheets([buildWaterItem()]);
     jest.spyOn(services.files, 'saveFile').mockRejectedValue(new Error('EACCES'));
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   });
@@ -230,7 +230,7 @@ describe('export', () => {
     const services = await openSpreadsheets([buildWaterItem()]);
     jest.spyOn(services.files, 'deleteCachedFiles').mockRejectedValue(new Error('EBUSY'));
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
 
     expect(screen.getByText(/temporary copy/)).toBeOnTheScreen();
   });
@@ -238,7 +238,7 @@ describe('export', () => {
   it('offers a blank sheet when there are no supplies', async () => {
     const services = await openSpreadsheets();
 
-    await press('Save a blank sheet');
+    await pressControl('Save a blank sheet');
 
     expect(services.files.savedFiles[0].text).toMatch(/^\ufeffName,[^\n]*\n$/);
   });

@@ -5,7 +5,7 @@ import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { lightTokens } from '@/theme';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { launchApp, press, renderApp } from '../support/renderApp';
+import { launchApp, pressControl, renderApp } from '../support/renderApp';
 import { createSeededServices, openConnection } from '../support/testServices';
 
 it('hides the splash screen', async () => {
@@ -47,7 +47,7 @@ it('opens the app when a retry succeeds', async () => {
   await launchApp(services);
   services.database.clearFailure();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Your household could last')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import * as supplyText from '@/domain/supplies/supplyText';
 
 import { buildLargeSupplies } from '../../dev/scenarios/largeSupplies';
 import { buildFoodItem, buildSupplyItem, buildWaterItem, TODAY } from '../support/builders';
-import { advanceTimers, openTab, press, renderApp, typeInto } from '../support/renderApp';
+import { advanceTimers, openTab, pressControl, renderApp, typeText } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 const SUPPLIES = [
@@ -44,7 +44,7 @@ it('shows a line once, with its total and earliest expiry', async () => {
 it('expands a line to its batches', async () => {
   await openSupplies();
 
-  await press(/^Beans/);
+  await pressControl(/^Beans/);
 
   expect(screen.getByRole('button', { name: /^8 cans/ })).toHaveTextContent(/June 30, 2028/);
 });
@@ -65,7 +65,7 @@ describe('search and filters', () => {
   it('searches by name', async () => {
     await openSupplies();
 
-    await typeInto('Search supplies', 'FLASH');
+    await typeText('Search supplies', 'FLASH');
 
     expect(listLineNames()).toEqual(['Flashlight']);
   });
@@ -76,7 +76,7 @@ describe('search and filters', () => {
   ])('filters by %s', async (filterName, expected) => {
     await openSupplies();
 
-    await press(filterName, 'radio');
+    await pressControl(filterName, 'radio');
 
     expect(listLineNames()).toEqual(expected);
   });
@@ -84,39 +84,39 @@ describe('search and filters', () => {
   it('filters by storage location', async () => {
     await openSupplies();
 
-    await press('Location');
-    await press('Garage');
+    await pressControl('Location');
+    await pressControl('Garage');
 
     expect(listLineNames()).toEqual(['Tap water']);
   });
 
   it('returns to the whole list from no results', async () => {
     await openSupplies();
-    await typeInto('Search supplies', 'piano');
+    await typeText('Search supplies', 'piano');
 
-    await press('Show all supplies');
+    await pressControl('Show all supplies');
 
     expect(listLineNames()).toHaveLength(4);
   });
 
   it('shows a new supply that the search would hide', async () => {
     await openSupplies();
-    await typeInto('Search supplies', 'piano');
+    await typeText('Search supplies', 'piano');
 
-    await press('Add a supply');
-    await typeInto('Name', 'Plum jam');
-    await typeInto('Quantity', '2');
-    await press('Save');
+    await pressControl('Add a supply');
+    await typeText('Name', 'Plum jam');
+    await typeText('Quantity', '2');
+    await pressControl('Save');
 
     expect(listLineNames()).toContain('Plum jam');
   });
 
   it('keeps the search after an edit', async () => {
     await openSupplies();
-    await typeInto('Search supplies', 'flash');
+    await typeText('Search supplies', 'flash');
 
-    await press(/^Flashlight/);
-    await press('Save');
+    await pressControl(/^Flashlight/);
+    await pressControl('Save');
 
     expect(listLineNames()).toEqual(['Flashlight']);
   });
@@ -126,16 +126,16 @@ describe('changing quantities', () => {
   it('adds one with +', async () => {
     await openSupplies();
 
-    await press('Add more Tap water');
+    await pressControl('Add more Tap water');
 
     expect(screen.getByRole('button', { name: /^Tap water/ })).toHaveTextContent(/23 L/);
   });
 
   it('undoes −', async () => {
     await openSupplies();
-    await press('Use some Tap water');
+    await pressControl('Use some Tap water');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /^Tap water/ })).toHaveTextContent(/22 L/);
   });
@@ -143,25 +143,25 @@ describe('changing quantities', () => {
   it('reports a failed write', async () => {
     failWrites(await openSupplies());
 
-    await press('Add more Tap water');
+    await pressControl('Add more Tap water');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   });
 
   it('clears expired stock', async () => {
     await openSupplies();
-    await press(/^Expiring/, 'radio');
+    await pressControl(/^Expiring/, 'radio');
 
-    await press('Clear expired Crackers');
+    await pressControl('Clear expired Crackers');
 
     expect(listLineNames()).toEqual(['Beans']);
   });
 
   it('clears all expired stock at once', async () => {
     await openSupplies([...SUPPLIES, buildFoodItem({ name: 'Soup', expiresOn: '2026-05-01' })]);
-    await press(/^Expiring/, 'radio');
+    await pressControl(/^Expiring/, 'radio');
 
-    await press('Clear all 2 expired');
+    await pressControl('Clear all 2 expired');
 
     expect(listLineNames()).toEqual(['Beans']);
   });
@@ -171,11 +171,11 @@ describe('changing quantities', () => {
       buildFoodItem({ expiresOn: '2027-01-01', storageLocation }),
     );
     const services = await openSupplies(batches);
-    await press(/^Expiring/, 'radio');
-    await press('Location');
-    await press('Garage');
+    await pressControl(/^Expiring/, 'radio');
+    await pressControl('Location');
+    await pressControl('Garage');
 
-    await press('Clear expired Beans');
+    await pressControl('Clear expired Beans');
 
     expect((await readStoredRecords(services)).supplyItems).toMatchObject([
       { storageLocation: 'Kitchen' },
@@ -184,10 +184,10 @@ describe('changing quantities', () => {
 
   it('replaces expired stock with a new date', async () => {
     const services = await openSupplies();
-    await press(/^Expiring/, 'radio');
+    await pressControl(/^Expiring/, 'radio');
 
-    await press('Replace expired Crackers');
-    await press(/^1 year/);
+    await pressControl('Replace expired Crackers');
+    await pressControl(/^1 year/);
 
     expect((await readStoredRecords(services)).supplyItems[3]).toMatchObject({
       quantity: 2,
@@ -209,7 +209,7 @@ describe('rendering', () => {
     await openSupplies();
     const describeLine = jest.spyOn(supplyText, 'describeLine');
 
-    await press('Add more Beans');
+    await pressControl('Add more Beans');
 
     expect(describeLine.mock.calls.map(([summary]) => summary.head.name)).toEqual(['Beans']);
   });

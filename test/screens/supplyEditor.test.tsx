@@ -4,10 +4,10 @@ import { buildFoodItem, buildWaterItem } from '../support/builders';
 import {
   advanceTimers,
   openTab,
-  press,
+  pressControl,
   pressSystemBack,
   renderApp,
-  typeInto,
+  typeText,
 } from '../support/renderApp';
 import { buildPreferences, failWrites, readStoredRecords } from '../support/testServices';
 
@@ -15,28 +15,28 @@ const EXPIRY_LABEL = 'Expiry date (optional)';
 
 async function openWaterEditor(records = {}) {
   const services = await renderApp(records);
-  await press('Add water');
-  await typeInto('Quantity', '44');
+  await pressControl('Add water');
+  await typeText('Quantity', '44');
   return services;
 }
 
 async function openItemEditor(item, records = {}) {
   const services = await renderApp({ supplyItems: [item], ...records });
   await openTab('Supplies');
-  await press(new RegExp(`^${item.name}`));
+  await pressControl(new RegExp(`^${item.name}`));
   return services;
 }
 
 async function saveAndReadItems(services) {
-  await press('Save');
+  await pressControl('Save');
   return (await readStoredRecords(services)).supplyItems;
 }
 
 async function applyMultipack() {
-  await press('Read it off the label');
-  await typeInto('Bottles in the pack', '24');
-  await typeInto('Each bottle (mL)', '500');
-  await press('Use this');
+  await pressControl('Read it off the label');
+  await typeText('Bottles in the pack', '24');
+  await typeText('Each bottle (mL)', '500');
+  await pressControl('Use this');
 }
 
 describe('adding', () => {
@@ -57,8 +57,8 @@ describe('adding', () => {
   it('does not carry the liters of a volume unit over to bottles', async () => {
     await openWaterEditor();
 
-    await press('Unit: L');
-    await press('bottles', 'radio');
+    await pressControl('Unit: L');
+    await pressControl('bottles', 'radio');
 
     expect(screen.getByText('Not counted yet: add the amount in each')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('adding', () => {
   it('clears the liters when the category is not water or food', async () => {
     const services = await openWaterEditor();
 
-    await press('Hygiene', 'radio');
+    await pressControl('Hygiene', 'radio');
 
     expect(await saveAndReadItems(services)).toMatchObject([
       { category: 'hygiene', litersPerUnit: null },
@@ -76,7 +76,7 @@ describe('adding', () => {
   it('does not count food as water after a change of category', async () => {
     const services = await openWaterEditor();
 
-    await press('Food', 'radio');
+    await pressControl('Food', 'radio');
 
     expect(await saveAndReadItems(services)).toMatchObject([
       { category: 'food', litersPerUnit: null },
@@ -86,8 +86,8 @@ describe('adding', () => {
   it('does not carry the calories of a can over to grams', async () => {
     await openItemEditor(buildFoodItem());
 
-    await press('Unit: cans');
-    await press('g', 'radio');
+    await pressControl('Unit: cans');
+    await pressControl('g', 'radio');
 
     expect(screen.getByText('Not counted yet: add the calories in each')).toBeOnTheScreen();
   });
@@ -95,9 +95,9 @@ describe('adding', () => {
   it('takes the size of a bottle in fluid ounces with US units', async () => {
     const services = await openWaterEditor({ preferences: buildPreferences({ unitSystem: 'us' }) });
 
-    await press('Unit: gal');
-    await press('bottles', 'radio');
-    await typeInto('Fl oz in each', '16.9');
+    await pressControl('Unit: gal');
+    await pressControl('bottles', 'radio');
+    await typeText('Fl oz in each', '16.9');
 
     expect(await saveAndReadItems(services)).toMatchObject([{ litersPerUnit: 0.5 }]);
   });
@@ -113,8 +113,8 @@ describe('adding', () => {
 
   it('takes the category of a fully typed catalog name', async () => {
     await renderApp();
-    await press('Add food');
-    await typeInto('Name', 'flashlight');
+    await pressControl('Add food');
+    await typeText('Name', 'flashlight');
 
     fireEvent(screen.getByLabelText('Name'), 'blur');
     await advanceTimers();
@@ -126,20 +126,20 @@ describe('adding', () => {
     const services = await renderApp({
       supplyItems: [buildFoodItem({ name: 'Plum jam', quantity: 2 })],
     });
-    await press('Add food');
-    await typeInto('Name', 'plu');
+    await pressControl('Add food');
+    await typeText('Name', 'plu');
 
-    await press(/^Plum jam/);
+    await pressControl(/^Plum jam/);
 
     expect(await saveAndReadItems(services)).toMatchObject([{ quantity: 3 }]);
   });
 
   it('marks catalog calories as a typical value', async () => {
     await renderApp();
-    await press('Add food');
-    await typeInto('Name', 'white ri');
+    await pressControl('Add food');
+    await typeText('Name', 'white ri');
 
-    await press(/^White rice/);
+    await pressControl(/^White rice/);
 
     expect(screen.getByText(/^Typical value: 1 kg bag/)).toBeOnTheScreen();
   });
@@ -156,10 +156,10 @@ describe('adding', () => {
 
   it('fills in the rest from a catalog suggestion', async () => {
     const services = await renderApp();
-    await press('Add food');
-    await typeInto('Name', 'torch');
+    await pressControl('Add food');
+    await typeText('Name', 'torch');
 
-    await press(/^Flashlight/);
+    await pressControl(/^Flashlight/);
 
     expect(await saveAndReadItems(services)).toMatchObject([
       { name: 'Flashlight', category: 'light', quantity: 1, catalogKey: 'flashlight' },
@@ -169,11 +169,11 @@ describe('adding', () => {
   it('stores the optional fields', async () => {
     const services = await openWaterEditor();
 
-    await press(/^Target, daily use/);
-    await typeInto('Target', '60');
-    await typeInto('Used each day', '1,5');
-    await typeInto('Storage location', ' Garage ');
-    await typeInto('Note', 'Blue can');
+    await pressControl(/^Target, daily use/);
+    await typeText('Target', '60');
+    await typeText('Used each day', '1,5');
+    await typeText('Storage location', ' Garage ');
+    await typeText('Note', 'Blue can');
 
     expect(await saveAndReadItems(services)).toMatchObject([
       {
@@ -200,15 +200,15 @@ describe('adding', () => {
 
 describe('fields that fill other fields', () => {
   async function chooseSuggestion(query, name) {
-    await typeInto('Name', query);
-    await press(name);
+    await typeText('Name', query);
+    await pressControl(name);
   }
 
   it('restores the calories when the category is changed back', async () => {
     await openItemEditor(buildFoodItem({ kcalPerUnit: 412 }));
 
-    await press('Water', 'radio');
-    await press('Food', 'radio');
+    await pressControl('Water', 'radio');
+    await pressControl('Food', 'radio');
 
     expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('412');
   });
@@ -216,10 +216,10 @@ describe('fields that fill other fields', () => {
   it('restores the calories when the unit is changed back', async () => {
     await openItemEditor(buildFoodItem({ kcalPerUnit: 412 }));
 
-    await press('Unit: cans');
-    await press('jars', 'radio');
-    await press('Unit: jars');
-    await press('cans', 'radio');
+    await pressControl('Unit: cans');
+    await pressControl('jars', 'radio');
+    await pressControl('Unit: jars');
+    await pressControl('cans', 'radio');
 
     expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('412');
   });
@@ -227,17 +227,17 @@ describe('fields that fill other fields', () => {
   it('says that a new unit also applies to the other batches', async () => {
     const batch = buildFoodItem({ quantity: 7 });
     await openItemEditor(batch, { supplyItems: [batch, buildFoodItem({ quantity: 3 })] });
-    await press(/^7 cans/);
+    await pressControl(/^7 cans/);
 
-    await press('Unit: cans');
-    await press('kg', 'radio');
+    await pressControl('Unit: cans');
+    await pressControl('kg', 'radio');
 
     expect(screen.getByText('Every batch changes to kg')).toBeOnTheScreen();
   });
 
   it("replaces one suggestion's quantity with that of the next", async () => {
     await renderApp();
-    await press('Add food');
+    await pressControl('Add food');
     await chooseSuggestion('aa batt', /^AA batteries/);
 
     await chooseSuggestion('torch', /^Flashlight/);
@@ -250,10 +250,10 @@ describe('fields that fill other fields', () => {
     ['g', '1'],
   ])('after 500 %s and a suggestion in kg has quantity %s', async (unit, expected) => {
     await renderApp();
-    await press('Add food');
-    await typeInto('Quantity', '500');
-    await press('Unit: items');
-    await press(unit, 'radio');
+    await pressControl('Add food');
+    await typeText('Quantity', '500');
+    await pressControl('Unit: items');
+    await pressControl(unit, 'radio');
 
     await chooseSuggestion('white ri', /^White rice/);
 
@@ -262,7 +262,7 @@ describe('fields that fill other fields', () => {
 
   it('replaces a suggested quantity with the count of a multipack', async () => {
     await renderApp();
-    await press('Add food');
+    await pressControl('Add food');
     await chooseSuggestion('bottled', /^Bottled water/);
 
     await applyMultipack();
@@ -282,7 +282,7 @@ describe('fields that fill other fields', () => {
 describe('expiry', () => {
   it('shows a typed date as understood', async () => {
     await openWaterEditor();
-    await typeInto(EXPIRY_LABEL, '02/2028');
+    await typeText(EXPIRY_LABEL, '02/2028');
 
     fireEvent(screen.getByLabelText(EXPIRY_LABEL), 'blur');
     await advanceTimers();
@@ -293,7 +293,7 @@ describe('expiry', () => {
   it('takes a date from a chip', async () => {
     const services = await openWaterEditor();
 
-    await press('6 months');
+    await pressControl('6 months');
 
     expect(await saveAndReadItems(services)).toMatchObject([{ expiresOn: '2027-07-11' }]);
   });
@@ -301,9 +301,9 @@ describe('expiry', () => {
   it('takes a date from the picker', async () => {
     const services = await openWaterEditor();
 
-    await press('Pick a date');
-    await typeInto('Picker date', '2029-05-04');
-    await press(/done/i);
+    await pressControl('Pick a date');
+    await typeText('Picker date', '2029-05-04');
+    await pressControl(/done/i);
 
     expect(await saveAndReadItems(services)).toMatchObject([{ expiresOn: '2029-05-04' }]);
   });
@@ -326,9 +326,9 @@ describe('reading a label', () => {
   it('totals a multipack in gallons with US units', async () => {
     await openWaterEditor({ preferences: buildPreferences({ unitSystem: 'us' }) });
 
-    await press('Read it off the label');
-    await typeInto('Bottles in the pack', '24');
-    await typeInto('Each bottle (fl oz)', '16');
+    await pressControl('Read it off the label');
+    await typeText('Bottles in the pack', '24');
+    await typeText('Each bottle (fl oz)', '16');
 
     expect(screen.getByText('3 gal in the pack')).toBeOnTheScreen();
   });
@@ -336,10 +336,10 @@ describe('reading a label', () => {
   it('calculates calories from per 100 g and a weight', async () => {
     await openItemEditor(buildFoodItem());
 
-    await press('Read it off the label');
-    await typeInto('Calories per 100 g', '90');
-    await typeInto('Weight (g)', '420');
-    await press('Use this');
+    await pressControl('Read it off the label');
+    await typeText('Calories per 100 g', '90');
+    await typeText('Weight (g)', '420');
+    await pressControl('Use this');
 
     expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('378');
   });
@@ -351,10 +351,10 @@ describe('reading a label', () => {
   ])('calculates calories per %s from one portion', async (unit, portionLabel, expected) => {
     await openItemEditor(buildFoodItem({ unit }));
 
-    await press('Read it off the label');
-    await typeInto('Calories', '160');
-    await typeInto(portionLabel, '50');
-    await press('Use this');
+    await pressControl('Read it off the label');
+    await typeText('Calories', '160');
+    await typeText(portionLabel, '50');
+    await pressControl('Use this');
 
     expect(screen.getByLabelText(`Kcal per ${unit}`)).toHaveDisplayValue(expected);
   });
@@ -362,11 +362,11 @@ describe('reading a label', () => {
   it('calculates calories from servings', async () => {
     await openItemEditor(buildFoodItem());
 
-    await press('Read it off the label');
-    await press('Per serving', 'tab');
-    await typeInto('Calories per serving', '110');
-    await typeInto('Servings in each', '3.5');
-    await press('Use this');
+    await pressControl('Read it off the label');
+    await pressControl('Per serving', 'tab');
+    await typeText('Calories per serving', '110');
+    await typeText('Servings in each', '3.5');
+    await pressControl('Use this');
 
     expect(screen.getByLabelText('Calories each')).toHaveDisplayValue('385');
   });
@@ -380,9 +380,9 @@ describe('invalid input', () => {
     [EXPIRY_LABEL, '2/28', /February 2028 or 28 February/],
   ])('keeps %s %p and shows a message', async (label, text, expectedMessage) => {
     await openWaterEditor();
-    await typeInto(label, text);
+    await typeText(label, text);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText(label).props.value).toBe(text);
@@ -390,11 +390,11 @@ describe('invalid input', () => {
 
   it('reveals an invalid field that was collapsed', async () => {
     await openWaterEditor();
-    await press(/^Target, daily use/);
-    await typeInto('Target', 'lots');
-    await press(/^Target, daily use/);
+    await pressControl(/^Target, daily use/);
+    await typeText('Target', 'lots');
+    await pressControl(/^Target, daily use/);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByDisplayValue('lots')).toBeOnTheScreen();
   });
@@ -402,7 +402,7 @@ describe('invalid input', () => {
   it('keeps the input and says why when the write fails', async () => {
     failWrites(await openWaterEditor());
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('44');
@@ -414,7 +414,7 @@ describe('closing and deleting', () => {
     await openWaterEditor();
 
     await pressSystemBack();
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('44');
   });
@@ -422,7 +422,7 @@ describe('closing and deleting', () => {
   it('closes without a question when nothing changed', async () => {
     await openItemEditor(buildFoodItem());
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByRole('heading', { name: 'Supplies' })).toBeOnTheScreen();
   });
@@ -433,8 +433,8 @@ describe('closing and deleting', () => {
   ])('after "%s" in the confirmation has %p items', async (answer, expectedCount) => {
     const services = await openItemEditor(buildFoodItem());
 
-    await press('Delete supply');
-    await press(answer);
+    await pressControl('Delete supply');
+    await pressControl(answer);
 
     expect((await readStoredRecords(services)).supplyItems).toHaveLength(expectedCount);
   });
@@ -442,9 +442,9 @@ describe('closing and deleting', () => {
   it('asks before a rename joins another line', async () => {
     const item = buildFoodItem({ name: 'Navy beans' });
     await openItemEditor(item, { supplyItems: [item, buildFoodItem()] });
-    await typeInto('Name', 'beans');
+    await typeText('Name', 'beans');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Combine with “Beans”?')).toBeOnTheScreen();
   });
@@ -452,9 +452,9 @@ describe('closing and deleting', () => {
   it('adds a batch without touching the first', async () => {
     const services = await openItemEditor(buildFoodItem({ quantity: 2, expiresOn: '2027-06-30' }));
 
-    await press('Add a batch');
-    await typeInto('Quantity', '6');
-    await press('2 years');
+    await pressControl('Add a batch');
+    await typeText('Quantity', '6');
+    await pressControl('2 years');
 
     expect(await saveAndReadItems(services)).toMatchObject([
       { quantity: 2, expiresOn: '2027-06-30' },

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import {
   advanceTimers,
-  press,
+  pressControl,
   pressSystemBack,
   relaunchApp,
   setAppStatus,
@@ -149,7 +149,7 @@ describe('locking', () => {
   it('locks on "Lock now"', async () => {
     await renderUnlockedVault([SAFE_NOTE]);
 
-    await press('Lock now');
+    await pressControl('Lock now');
 
     expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe('locking', () => {
     await renderUnlockedVault([SAFE_NOTE]);
 
     await pressSystemBack();
-    await press(/Vault/);
+    await pressControl(/Vault/);
 
     expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
   });
@@ -181,7 +181,7 @@ describe('concealment', () => {
 
   it('keeps the protection until an overlay has faded out', async () => {
     const services = await renderUnlockedVault([SAFE_NOTE]);
-    await press('Lock now');
+    await pressControl('Lock now');
 
     await advanceTimers(140);
     expect(services.screenPrivacy.isProtected).toBe(true);
@@ -192,7 +192,7 @@ describe('concealment', () => {
 
   it('keeps the protection when an unlock follows a lock at once', async () => {
     const services = await renderUnlockedVault([SAFE_NOTE]);
-    await press('Lock now');
+    await pressControl('Lock now');
 
     await pressAndWait('Unlock vault');
     await advanceTimers(1000);
@@ -210,7 +210,7 @@ describe('concealment', () => {
 
   it('hides the open editor until the resume check has passed', async () => {
     const services = await renderUnlockedVault([SAFE_NOTE]);
-    await press(/Safe combination/);
+    await pressControl(/Safe combination/);
     await setAppStatus(services, 'background');
     let resolveLockCheck;
     const lockCheck = new Promise((resolve) => (resolveLockCheck = resolve));
@@ -308,14 +308,14 @@ describe('with an invalidated key', () => {
     const services = await renderLockedVault([SAFE_NOTE]);
     services.keyStorage.key = null;
     await pressAndWait('Unlock vault');
-    await press('Reset vault');
+    await pressControl('Reset vault');
     return services;
   }
 
   it('keeps the notes when the reset is cancelled', async () => {
     const services = await requestReset();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await readVaultRows(services)).toHaveLength(1);
   });
@@ -323,7 +323,7 @@ describe('with an invalidated key', () => {
   it('starts empty after a confirmed reset', async () => {
     await requestReset();
 
-    await press('Delete notes and reset');
+    await pressControl('Delete notes and reset');
     await pressAndWait('Unlock vault');
 
     expect(screen.getByText('No notes yet')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, pressSystemBack, typeInto } from '../support/renderApp';
+import { pressControl, pressSystemBack, typeText } from '../support/renderApp';
 import {
   backgroundAppFor,
   pressAndWait,
@@ -20,16 +20,16 @@ const EDITED_BODY = 'Left 56, right 78';
 
 async function typeNewNote({ title, body }) {
   const services = await renderUnlockedVault();
-  await press('Add your first note');
-  await typeInto('Title', title);
-  await typeInto('Note', body);
+  await pressControl('Add your first note');
+  await typeText('Title', title);
+  await typeText('Note', body);
   return services;
 }
 
 async function editSafeNote(body = EDITED_BODY) {
   const services = await renderUnlockedVault([SAFE_NOTE]);
-  await press(/Safe combination/);
-  await typeInto('Note', body);
+  await pressControl(/Safe combination/);
+  await typeText('Note', body);
   return services;
 }
 
@@ -49,8 +49,8 @@ it('lists a new note after saving', async () => {
 
 it('adds a note beside an existing one', async () => {
   const services = await renderUnlockedVault([SAFE_NOTE]);
-  await press('Add note');
-  await typeInto('Title', 'Gate');
+  await pressControl('Add note');
+  await typeText('Title', 'Gate');
 
   await pressAndWait('Save');
 
@@ -85,7 +85,7 @@ it('keeps the input when a save fails', async () => {
 it('deletes a note after a confirmation', async () => {
   const services = await editSafeNote();
 
-  await press('Delete note');
+  await pressControl('Delete note');
   await pressAndWait('Delete');
 
   expect(await readVaultContents(services)).toEqual([]);
@@ -93,8 +93,8 @@ it('deletes a note after a confirmation', async () => {
 
 it('closes the delete confirmation when the vault locks', async () => {
   const services = await renderUnlockedVault([SAFE_NOTE]);
-  await press(/Safe combination/);
-  await press('Delete note');
+  await pressControl(/Safe combination/);
+  await pressControl('Delete note');
 
   await backgroundAppFor(services, 61_000);
 
@@ -127,7 +127,7 @@ describe('a damaged note', () => {
   it('can be deleted alone', async () => {
     const services = await unlockWithDamagedNote();
 
-    await press('Delete damaged note');
+    await pressControl('Delete damaged note');
     await pressAndWait('Delete');
 
     expect(await readVaultContents(services)).toEqual([INSURANCE_NOTE]);
@@ -180,7 +180,7 @@ describe('an open draft', () => {
   it('is stored once when a save follows an autosave', async () => {
     const services = await typeNewNote(SAFE_NOTE);
     await backgroundAppFor(services, 5000);
-    await typeInto('Note', EDITED_BODY);
+    await typeText('Note', EDITED_BODY);
 
     await pressAndWait('Save');
 
@@ -209,7 +209,7 @@ describe('an open draft', () => {
     const services = await openDraft();
     await backgroundAppFor(services, 5000);
 
-    await press('Close');
+    await pressControl('Close');
     await pressAndWait('Discard');
 
     expect(await readVaultContents(services)).toEqual(expectedNotes);
@@ -220,7 +220,7 @@ describe('an open draft', () => {
     await backgroundAppFor(services, 5000);
     failWrites(services);
 
-    await press('Close');
+    await pressControl('Close');
     await pressAndWait('Discard');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, pressSystemBack, renderApp } from '../support/renderApp';
+import { pressControl, pressSystemBack, renderApp } from '../support/renderApp';
 import { failWrites, readStoredRecords } from '../support/testServices';
 
 async function requestDeletion() {
   const services = await renderApp();
-  await press('Settings');
-  await press(/Delete all data/);
+  await pressControl('Settings');
+  await pressControl(/Delete all data/);
   return services;
 }
 
 it('says what is stored and what can leave the phone', async () => {
   await renderApp();
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press(/Your data/);
+  await pressControl(/Your data/);
 
   expect(screen.getByRole('heading', { name: 'Stored on this phone' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Leaves only when you choose' })).toBeOnTheScreen();
@@ -32,7 +32,7 @@ describe('Delete all data', () => {
   it('leaves no screen for Android Back to return to', async () => {
     await requestDeletion();
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(await pressSystemBack()).toBe(false);
   });
@@ -40,7 +40,7 @@ describe('Delete all data', () => {
   it('reports a failed write', async () => {
     failWrites(await requestDeletion());
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
   });
@@ -49,7 +49,7 @@ describe('Delete all data', () => {
     const services = await requestDeletion();
     jest.spyOn(services.files, 'deleteCachedFiles').mockRejectedValue(new Error('Rejected'));
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(screen.getByText(/temporary file may remain/)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { buildDigestSettings } from './digestBuilders';
-import { advanceTimers, press, renderApp } from './renderApp';
+import { advanceTimers, pressControl, renderApp } from './renderApp';
 
 /** Launches the app, by default with the digest on, and opens the digest settings. */
 export async function openDigestSettings(records = {}, overrides = {}) {
@@ -9,14 +9,14 @@ export async function openDigestSettings(records = {}, overrides = {}) {
     { digestSettings: buildDigestSettings(), ...records },
     overrides,
   );
-  await press('Settings');
-  await press(/^Weekly digest/);
+  await pressControl('Settings');
+  await pressControl(/^Weekly digest/);
   return services;
 }
 
 export async function sendTestDigest() {
-  await press('Send a test');
-  await press('Send');
+  await pressControl('Send a test');
+  await pressControl('Send');
   await advanceTimers();
 }
 

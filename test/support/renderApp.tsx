@@ -38,16 +38,16 @@ export async function renderApp(records = {}, overrides = {}) {
   return services;
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers();
 }
 
 export async function openTab(name) {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
-export async function typeInto(label, text) {
+export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTimers();
 }
@@ -67,5 +67,5 @@ export async function pressSystemBack() {
 /** Presses a footer button of onboarding, which ignores touches just after a step appears. */
 export async function pressStepButton(name) {
   await advanceTimers(300);
-  await press(name);
+  await pressControl(name);
 }

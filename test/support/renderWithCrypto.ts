@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createWebCrypto } from '../../dev/fakes/security';
-import { launchApp, openTab, press } from './renderApp';
+import { launchApp, openTab, pressControl } from './renderApp';
 import { createSeededServices } from './testServices';
 import { seedVault } from './vaultSupport';
 
@@ -52,7 +52,7 @@ export async function renderWithCrypto(records = {}, notes = []) {
 
 export async function openVault() {
   await openTab('Info');
-  await press(/Vault/);
+  await pressControl(/Vault/);
 }
 
 export async function renderLockedVault(notes = []) {

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { lightTokens, outageTokens } from '@/theme';
 
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { renderOutage, tapOnce } from './renderOutage';
 
 async function visitOtherOutageScreens() {
-  await press(/^Fridge:/);
-  await press('Back');
+  await pressControl(/^Fridge:/);
+  await pressControl('Back');
   await tapOnce('Flashlight');
   await tapOnce('Turn off the flashlight');
 }
@@ -28,7 +28,7 @@ describe('keep-awake', () => {
   it.each(['Leave without ending the outage', 'End outage'])('ends on "%s"', async (label) => {
     const { keepAwake } = await renderOutage();
 
-    await press(label);
+    await pressControl(label);
 
     expect(keepAwake.isActive).toBe(false);
   });
@@ -45,16 +45,16 @@ describe('keep-awake', () => {
   it('ends on "Let the screen sleep"', async () => {
     const { keepAwake } = await renderOutage();
 
-    await press(/Let the screen sleep/, 'switch');
+    await pressControl(/Let the screen sleep/, 'switch');
 
     expect(keepAwake.isActive).toBe(false);
   });
 
   it('is active for the flashlight even when sleep is allowed', async () => {
     const { keepAwake } = await renderOutage();
-    await press(/Let the screen sleep/, 'switch');
+    await pressControl(/Let the screen sleep/, 'switch');
 
-    await press('Flashlight');
+    await pressControl('Flashlight');
 
     expect(keepAwake.isActive).toBe(true);
   });
@@ -63,7 +63,7 @@ describe('keep-awake', () => {
     const { keepAwake } = await renderApp();
     jest.spyOn(keepAwake, 'activateKeepAwake').mockRejectedValue(new Error('No activity'));
 
-    await press(/^Outage Mode/);
+    await pressControl(/^Outage Mode/);
 
     expect(screen.getByText(/The screen may turn off/)).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('the root background', () => {
   it('returns to the system theme on leaving', async () => {
     const { systemUi } = await renderOutage();
 
-    await press('Leave without ending the outage');
+    await pressControl('Leave without ending the outage');
 
     expect(systemUi.rootBackground).toBe(lightTokens.colors.background);
   });

@@ -2,13 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { FOOD_GUIDANCE_CONDITIONS } from '@/content/foodSafety';
 
-import { openTab, press, pressSystemBack, relaunchApp, typeInto } from '../../support/renderApp';
+import {
+  openTab,
+  pressControl,
+  pressSystemBack,
+  relaunchApp,
+  typeText,
+} from '../../support/renderApp';
 import { failWrites } from '../../support/testServices';
 import { renderOutage } from './renderOutage';
 
 async function openFoodTimer(tabName = 'Timers') {
   const services = await renderOutage();
-  await press(/^Fridge:/);
+  await pressControl(/^Fridge:/);
   await openTab(tabName);
   return services;
 }
@@ -23,14 +29,14 @@ it('shows when each timer reaches zero', async () => {
 it('counts 24 hours for a half-full freezer', async () => {
   await openFoodTimer();
 
-  await press('Half full', 'radio');
+  await pressControl('Half full', 'radio');
 
   expect(screen.getByText('24:00:00')).toBeOnTheScreen();
 });
 
 it('keeps the freezer choice across a relaunch', async () => {
   const services = await openFoodTimer();
-  await press('Half full', 'radio');
+  await pressControl('Half full', 'radio');
 
   await relaunchApp(services);
 
@@ -40,7 +46,7 @@ it('keeps the freezer choice across a relaunch', async () => {
 it('reports a failed write of the freezer choice', async () => {
   failWrites(await openFoodTimer());
 
-  await press('Half full', 'radio');
+  await pressControl('Half full', 'radio');
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
@@ -48,7 +54,7 @@ it('reports a failed write of the freezer choice', async () => {
 it('opens on the food guide from a timer at zero', async () => {
   await renderOutage({ start: '01:00' });
 
-  await press('Fridge: Check food safety guidance');
+  await pressControl('Fridge: Check food safety guidance');
 
   expect(screen.getByRole('tab', { name: 'Food guide' })).toBeSelected();
 });
@@ -91,7 +97,7 @@ describe('the food guide', () => {
   it('lists the chosen appliance with its condition', async () => {
     await openFoodTimer('Food guide');
 
-    await press('Freezer', 'radio');
+    await pressControl('Freezer', 'radio');
 
     expect(screen.getByText(FOOD_GUIDANCE_CONDITIONS.freezer)).toBeOnTheScreen();
     expect(screen.getByText('Ice cream')).toBeOnTheScreen();
@@ -100,7 +106,7 @@ describe('the food guide', () => {
   it('searches both appliances', async () => {
     await openFoodTimer('Food guide');
 
-    await typeInto('Search for a food', 'cheddar');
+    await typeText('Search for a food', 'cheddar');
 
     expect(screen.getAllByText('Hard cheese')).toHaveLength(2);
   });
@@ -108,7 +114,7 @@ describe('the food guide', () => {
   it('shows the advice for a match', async () => {
     await openFoodTimer('Food guide');
 
-    await typeInto('Search for a food', 'brie');
+    await typeText('Search for a food', 'brie');
 
     expect(screen.getByText('Discard')).toBeOnTheScreen();
   });
@@ -116,7 +122,7 @@ describe('the food guide', () => {
   it('gives general advice when nothing matches', async () => {
     await openFoodTimer('Food guide');
 
-    await typeInto('Search for a food', 'kimchi');
+    await typeText('Search for a food', 'kimchi');
 
     expect(screen.getByText('Not on the list')).toBeOnTheScreen();
     expect(screen.getByText(/If you are unsure, throw it out/)).toBeOnTheScreen();
@@ -126,7 +132,7 @@ describe('the food guide', () => {
 it('opens the timers from a running freezer timer after the fridge has reached zero', async () => {
   await renderOutage({ start: '01:00' });
 
-  await press(/^Freezer/);
+  await pressControl(/^Freezer/);
 
   expect(screen.getByRole('tab', { name: 'Timers' })).toBeSelected();
 });

@@ -11,7 +11,7 @@ import {
   buildRoute,
   buildWaterItem,
 } from '../../support/builders';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 import { renderOutage } from './renderOutage';
 
 it('has a helpful line for each missing part', async () => {
@@ -34,7 +34,7 @@ it('shows the plan', async () => {
 it('opens a long plan in full', async () => {
   await renderOutage({ records: { plan: buildPlan({ body: 'Fill the bath.\n'.repeat(20) }) } });
 
-  await press('Read the whole plan');
+  await pressControl('Read the whole plan');
 
   expect(screen.getByText(/Fill the bath/).props.numberOfLines).toBeUndefined();
 });
@@ -44,7 +44,7 @@ it('dials the emergency number of the region', async () => {
     records: { household: buildHousehold({ region: 'uk' }) },
   });
 
-  await press('Call Emergency');
+  await pressControl('Call Emergency');
 
   expect(phone.dialedUrls).toEqual(['tel:999']);
 });
@@ -68,7 +68,7 @@ it('reports a dialer failure', async () => {
   const { phone } = await renderOutage({ records: { contacts: [buildContact()] } });
   phone.isAvailable = false;
 
-  await press('Call Grandma');
+  await pressControl('Call Grandma');
 
   expect(screen.getByText(/The call could not be started/)).toBeOnTheScreen();
 });
@@ -76,7 +76,7 @@ it('reports a dialer failure', async () => {
 it('opens the message composer with a fixed text', async () => {
   const { phone } = await renderOutage();
 
-  await press('Text that we’re OK');
+  await pressControl('Text that we’re OK');
 
   expect(phone.composedMessages).toEqual([
     'Our power is out, but we’re OK. We’ll be in touch when we can.',
@@ -87,7 +87,7 @@ it('reports a message composer failure', async () => {
   const { phone } = await renderOutage();
   phone.isAvailable = false;
 
-  await press('Text that we’re OK');
+  await pressControl('Text that we’re OK');
 
   expect(screen.getByText(/could not open its messages app/)).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ it('reports a message composer failure', async () => {
 it('opens the steps and the meeting point of a route', async () => {
   await renderOutage({ records: { routes: [buildRoute()] } });
 
-  await press('To the school');
+  await pressControl('To the school');
 
   expect(screen.getByText('Left on Mill Road.')).toBeOnTheScreen();
   expect(screen.getByText('School gate')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ it('opens the steps and the meeting point of a route', async () => {
 it('opens a medical card', async () => {
   await renderOutage({ records: { medicalCards: [buildMedicalCard()] } });
 
-  await press('Maya');
+  await pressControl('Maya');
 
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  press,
+  pressControl,
   pressSystemBack,
   relaunchApp,
   renderApp,
@@ -16,7 +16,7 @@ describe('leaving an open outage', () => {
   it('shows a running fridge timer on the Dashboard', async () => {
     const services = await renderOutage({ start: '09:00' });
 
-    await press(LEAVE_LABEL);
+    await pressControl(LEAVE_LABEL);
     await advanceTime(services, 1000);
 
     expect(screen.getByText('Fridge: 2:59:59 left')).toBeOnTheScreen();
@@ -25,7 +25,7 @@ describe('leaving an open outage', () => {
   it('refers to the guidance on the Dashboard when the fridge timer is at zero', async () => {
     await renderOutage({ start: '01:00' });
 
-    await press(LEAVE_LABEL);
+    await pressControl(LEAVE_LABEL);
 
     expect(screen.getByText('Fridge: Check food safety guidance')).toBeOnTheScreen();
   });
@@ -40,9 +40,9 @@ describe('leaving an open outage', () => {
 
   it('resumes the same outage from the Dashboard', async () => {
     await renderOutage({ start: '09:00' });
-    await press(LEAVE_LABEL);
+    await pressControl(LEAVE_LABEL);
 
-    await press(/^Outage Mode/);
+    await pressControl(/^Outage Mode/);
 
     expect(screen.getByText('3:00:00')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('"End outage"', () => {
   it('returns to the Dashboard', async () => {
     await renderOutage();
 
-    await press('End outage');
+    await pressControl('End outage');
 
     expect(screen.getByText('Food timers, light and your plan')).toBeOnTheScreen();
   });
@@ -60,21 +60,21 @@ describe('"End outage"', () => {
   it('suggests updating supplies and recharging', async () => {
     await renderOutage();
 
-    await press('End outage');
+    await pressControl('End outage');
 
     expect(screen.getByText(/update your supplies and recharge/)).toBeOnTheScreen();
   });
 
   it('leaves Android Back to the OS', async () => {
     await renderOutage();
-    await press('End outage');
+    await pressControl('End outage');
 
     expect(await pressSystemBack()).toBe(false);
   });
 
   it('makes a relaunch open the Dashboard', async () => {
     const services = await renderOutage();
-    await press('End outage');
+    await pressControl('End outage');
 
     await relaunchApp(services);
 
@@ -83,19 +83,19 @@ describe('"End outage"', () => {
 
   it('can be undone', async () => {
     await renderOutage({ start: '09:00' });
-    await press('End outage');
+    await pressControl('End outage');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('3:00:00')).toBeOnTheScreen();
   });
 
   it('can be undone after another outage has started', async () => {
     await renderOutage({ start: '09:00' });
-    await press('End outage');
-    await press(/^Outage Mode/);
+    await pressControl('End outage');
+    await pressControl(/^Outage Mode/);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('3:00:00')).toBeOnTheScreen();
   });
@@ -103,7 +103,7 @@ describe('"End outage"', () => {
   it('reports a failed write and stays in Outage Mode', async () => {
     failWrites(await renderOutage());
 
-    await press('End outage');
+    await pressControl('End outage');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByText('4:00:00')).toBeOnTheScreen();
@@ -114,7 +114,7 @@ describe('when the write that starts the outage fails', () => {
   async function startWithFullDisk() {
     const services = await renderApp();
     failWrites(services);
-    await press(/^Outage Mode/);
+    await pressControl(/^Outage Mode/);
     return services;
   }
 
@@ -128,7 +128,7 @@ describe('when the write that starts the outage fails', () => {
   it('still offers the flashlight', async () => {
     const services = await startWithFullDisk();
 
-    await press('Flashlight');
+    await pressControl('Flashlight');
 
     expect(services.brightness.level).toBe(1);
   });
@@ -136,7 +136,7 @@ describe('when the write that starts the outage fails', () => {
   it('still offers the food guide', async () => {
     await startWithFullDisk();
 
-    await press('Food safety guidance');
+    await pressControl('Food safety guidance');
 
     expect(screen.getByRole('tab', { name: 'Food guide' })).toBeSelected();
   });
@@ -145,7 +145,7 @@ describe('when the write that starts the outage fails', () => {
     const services = await startWithFullDisk();
     services.database.clearFailure();
 
-    await press('Start the timers');
+    await pressControl('Start the timers');
 
     expect(screen.getByText('4:00:00')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { SECOND_TAP_TIMEOUT_MS } from '@/hooks/useTapToClose';
 
 import { createFakeClock } from '../../../dev/fakes/system';
 import { buildOutage } from '../../support/builders';
-import { advanceTimers, press, renderApp } from '../../support/renderApp';
+import { advanceTimers, pressControl, renderApp } from '../../support/renderApp';
 
 export const HOUR_MS = 3_600_000;
 
@@ -23,6 +23,6 @@ export function renderOutage({
 
 /** Presses the button `name`, then waits until a tap no longer counts as part of a double tap. */
 export async function tapOnce(name) {
-  await press(name);
+  await pressControl(name);
   await advanceTimers(SECOND_TAP_TIMEOUT_MS);
 }

@@ -3,7 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 
 import { fixedColors } from '@/theme';
 
-import { advanceTimers, press, pressSystemBack, setAppStatus } from '../../support/renderApp';
+import {
+  advanceTimers,
+  pressControl,
+  pressSystemBack,
+  setAppStatus,
+} from '../../support/renderApp';
 import { failWrites } from '../../support/testServices';
 import { renderOutage, tapOnce } from './renderOutage';
 
@@ -16,7 +21,7 @@ async function turnOnFlashlight() {
 }
 
 async function doubleTapLight() {
-  await press(CLOSE_LABEL);
+  await pressControl(CLOSE_LABEL);
   await tapOnce(CLOSE_LABEL);
 }
 
@@ -48,7 +53,7 @@ describe('the second tap of a double tap', () => {
   it('does not close the light that the first tap opened', async () => {
     const { brightness } = await renderOutage();
 
-    await press('Flashlight');
+    await pressControl('Flashlight');
     await advanceTimers(TAP_INTERVAL_MS);
     await tapOnce(CLOSE_LABEL);
 
@@ -58,7 +63,7 @@ describe('the second tap of a double tap', () => {
   it('cannot press "End outage" below the light that the first tap closed', async () => {
     await turnOnFlashlight();
 
-    await press(CLOSE_LABEL);
+    await pressControl(CLOSE_LABEL);
     await advanceTimers(TAP_INTERVAL_MS);
 
     expect(screen.queryByRole('button', { name: 'End outage' })).toBeNull();
@@ -90,9 +95,9 @@ it('hides the status bar', async () => {
 
 it('hides a toast that was showing', async () => {
   failWrites(await renderOutage());
-  await press('I opened the fridge');
+  await pressControl('I opened the fridge');
 
-  await press('Flashlight');
+  await pressControl('Flashlight');
 
   expect(screen.queryByText(/out of storage/)).toBeNull();
 });
@@ -101,7 +106,7 @@ it('reports a brightness failure and stays white', async () => {
   const { brightness } = await renderOutage();
   jest.spyOn(brightness, 'setBrightness').mockRejectedValue(new Error('No activity'));
 
-  await press('Flashlight');
+  await pressControl('Flashlight');
 
   expect(screen.getByText(/The brightness did not change/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: CLOSE_LABEL })).toHaveStyle({
@@ -121,7 +126,7 @@ it('reports a failure to restore the brightness', async () => {
 it('shows the night light as dim red', async () => {
   const { brightness } = await renderOutage();
 
-  await press('Night light');
+  await pressControl('Night light');
 
   expect(screen.getByRole('button', { name: 'Turn off the night light' })).toHaveStyle({
     backgroundColor: fixedColors.nightLight,

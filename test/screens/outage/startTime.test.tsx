@@ -1,13 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { advanceTimers, press, pressSystemBack, typeInto } from '../../support/renderApp';
+import { advanceTimers, pressControl, pressSystemBack, typeText } from '../../support/renderApp';
 import { failWrites, readStoredRecords } from '../../support/testServices';
 import { renderOutage } from './renderOutage';
 
 /** The outage started at the current time, 07:00 on 2027-01-11. */
 async function openStartSheet() {
   const services = await renderOutage({ start: '07:00', now: '07:00' });
-  await press('Change the start time');
+  await pressControl('Change the start time');
   return services;
 }
 
@@ -18,14 +18,14 @@ async function pressPickerButton(name) {
 }
 
 async function pickTime(time) {
-  await press('Set a time');
-  await typeInto('Picker time', time);
+  await pressControl('Set a time');
+  await typeText('Picker time', time);
   await pressPickerButton(/done/i);
 }
 
 async function pickDay(date) {
-  await press('Set a day');
-  await typeInto('Picker date', date);
+  await pressControl('Set a day');
+  await typeText('Picker date', date);
   await pressPickerButton(/done/i);
 }
 
@@ -41,8 +41,8 @@ it.each([
 ])('shows the fridge timer after "%s" as %s', async (choice, expectedCountdown) => {
   await openStartSheet();
 
-  await press(choice);
-  await press('Done');
+  await pressControl(choice);
+  await pressControl('Done');
 
   expect(screen.getByText(expectedCountdown)).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ it('recalculates both timers for an outage that began overnight', async () => {
   await openStartSheet();
 
   await pickTime('01:00');
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByText('Check food safety guidance')).toBeOnTheScreen();
   expect(screen.getByText('42:00:00')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ it('resolves a future time of day to yesterday', async () => {
   await openStartSheet();
 
   await pickTime('23:00');
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByText('Since 11:00 PM yesterday')).toBeOnTheScreen();
 });
@@ -95,8 +95,8 @@ it('refuses a future day', async () => {
 
 it('keeps the start when the picker is canceled', async () => {
   const services = await openStartSheet();
-  await press('Set a time');
-  await typeInto('Picker time', '01:00');
+  await pressControl('Set a time');
+  await typeText('Picker time', '01:00');
 
   await pressPickerButton(/cancel/i);
 
@@ -105,10 +105,10 @@ it('keeps the start when the picker is canceled', async () => {
 
 it('undoes every change since the sheet opened', async () => {
   const services = await openStartSheet();
-  await press('2 hours earlier');
-  await press('30 minutes earlier');
+  await pressControl('2 hours earlier');
+  await pressControl('30 minutes earlier');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await expectStoredStart(services, '2027-01-11T07:00');
 });
@@ -116,7 +116,7 @@ it('undoes every change since the sheet opened', async () => {
 it('reports a failed write', async () => {
   failWrites(await openStartSheet());
 
-  await press('1 hour earlier');
+  await pressControl('1 hour earlier');
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });

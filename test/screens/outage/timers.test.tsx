@@ -5,7 +5,7 @@ import { TimerCards } from '@/components/outage/TimerCards';
 import {
   advanceTime,
   advanceTimers,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setAppStatus,
@@ -35,7 +35,7 @@ describe('the countdown', () => {
 
   it('stops ticking while the screen has no focus', async () => {
     const services = await renderOutage();
-    await press('Flashlight');
+    await pressControl('Flashlight');
 
     await advanceTime(services, 5000);
 
@@ -64,9 +64,9 @@ describe('the countdown', () => {
 
   it('continues after a relaunch', async () => {
     const services = await renderApp();
-    await press(/^Outage Mode/);
-    await press('I opened the fridge');
-    await press('I opened the fridge');
+    await pressControl(/^Outage Mode/);
+    await pressControl('I opened the fridge');
+    await pressControl('I opened the fridge');
     services.clock.advanceBy(HOUR_MS);
 
     await relaunchApp(services);
@@ -95,7 +95,7 @@ describe('a fridge opening', () => {
   it('can be undone', async () => {
     await renderOutage({ outageFields: { fridgeOpenedCount: 2 } });
 
-    await press('Undo the last fridge opening');
+    await pressControl('Undo the last fridge opening');
 
     expect(screen.getByText('3:45:00')).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('a fridge opening', () => {
   it('reports a failed write and leaves the timer unchanged', async () => {
     failWrites(await renderOutage());
 
-    await press('I opened the fridge');
+    await pressControl('I opened the fridge');
 
     expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByText('4:00:00')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { clickButtons } from '../clickButtons';
 import type { ScreenState } from '../screenStates';
 
-function fill(page, name, text) {
+function fillTextbox(page, name, text) {
   return page.getByRole('textbox', { name }).last().fill(text);
 }
 
@@ -24,7 +24,9 @@ export const states: ScreenState[] = [
   defineState('supplies-expiring', 'family', (page) =>
     page.getByRole('radio', { name: 'Expiring' }).click(),
   ),
-  defineState('supplies-no-matches', 'family', (page) => fill(page, 'Search supplies', 'piano')),
+  defineState('supplies-no-matches', 'family', (page) =>
+    fillTextbox(page, 'Search supplies', 'piano'),
+  ),
   defineState('supplies-locations', 'family', (page) => clickButtons(page, 'Location')),
   defineState('supplies-batches', 'family', async (page) => {
     await clickButtons(page, /^Baked beans/);
@@ -37,17 +39,17 @@ export const states: ScreenState[] = [
   defineState('supply-editor', 'family', (page) => clickButtons(page, /^Bottled water/)),
   defineState('supply-editor-suggestions', 'family', async (page) => {
     await clickButtons(page, 'Add a supply');
-    await fill(page, 'Name', 'ric');
+    await fillTextbox(page, 'Name', 'ric');
   }),
   defineState('supply-editor-typical', 'family', async (page) => {
     await clickButtons(page, 'Add a supply');
-    await fill(page, 'Name', 'tuna');
+    await fillTextbox(page, 'Name', 'tuna');
     await clickButtons(page, /^Canned tuna/);
   }),
   defineState('supply-editor-errors', 'family', async (page) => {
     await clickButtons(page, 'Add a supply');
-    await fill(page, 'Quantity', '1,500');
-    await fill(page, 'Expiry date', '2/28');
+    await fillTextbox(page, 'Quantity', '1,500');
+    await fillTextbox(page, 'Expiry date', '2/28');
     await clickButtons(page, 'Save');
   }),
   defineState('supply-editor-details', 'family', async (page) => {
@@ -68,21 +70,21 @@ export const states: ScreenState[] = [
   defineState('supply-editor-multipack', 'family', async (page) => {
     await clickButtons(page, /^Bottled water/);
     await clickButtons(page, 'Read it off the label');
-    await fill(page, 'Bottles in the pack', '24');
-    await fill(page, 'Each bottle', '500');
+    await fillTextbox(page, 'Bottles in the pack', '24');
+    await fillTextbox(page, 'Each bottle', '500');
   }),
   defineState('supply-editor-calories', 'family', async (page) => {
     await clickButtons(page, 'Add a supply');
     await clickButtons(page, 'Read it off the label');
-    await fill(page, 'Calories per 100 g', '94');
-    await fill(page, 'Weight', '415');
+    await fillTextbox(page, 'Calories per 100 g', '94');
+    await fillTextbox(page, 'Weight', '415');
   }),
   defineState('supply-editor-calories-per-kg', 'family', async (page) => {
     await clickButtons(page, /^White rice/);
     await clickButtons(page, 'Unit:');
     await page.getByRole('radio', { name: 'kg' }).click();
     await clickButtons(page, 'Read it off the label');
-    await fill(page, 'Calories', '365');
+    await fillTextbox(page, 'Calories', '365');
   }),
   defineState('supply-editor-us-units', 'family', async (page) => {
     await page.getByRole('tab', { name: 'Home' }).click();
